@@ -1,0 +1,13 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    blockList: [
+      // server/contract must resolve the app's copy of valibot, not a second one.
+      /[/\\]server[/\\]node_modules[/\\].*/,
+      // Vite and Playwright replace these directories while Metro runs, which crashes its watcher.
+      /[/\\]node_modules[/\\]\.vite.*/,
+      /[/\\]test-results[/\\].*/,
+    ],
+  },
+});
