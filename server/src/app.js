@@ -1,0 +1,28 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { MAX_BODY_BYTES } from '../contract/limits.js';
+import { handleError, handleUnknownRoute } from './http/errorHandler.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import { createRouter } from './http/router.js';
+import { routes } from './routes.js';
+
+// Responses hold member data, signatures and tokens, which no HTTP cache may keep.
+function disableCaching(req, res, next) {
+  res.set('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp({ db, jobQueue, config, logger }) {
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(disableCaching);
+  app.use(compression());
+  app.use(express.json({ limit: MAX_BODY_BYTES }));
+  app.use(createRouter(routes, { db, jobQueue, config, logger }));
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,82 @@
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { and, eq, gt } from 'drizzle-orm';
+import { ApiError } from '../../../contract/errors.js';
+import { sessions, users } from '../../db/schema/index.js';
+import { getProfile } from '../users/profiles.service.js';
+import { generateToken, hashToken } from './tokens.js';
+
+const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
+const SESSION_LIFETIME_HOURS = 12;
+
+function buildAccessTokenColumns(accessToken) {
+  return {
+    accessTokenHash: hashToken(accessToken),
+    accessTokenExpiresAt: addMinutes(new Date(), ACCESS_TOKEN_LIFETIME_MINUTES),
+  };
+}
+
+export async function createSession({ db }, userId) {
+  const accessToken = generateToken();
+  const refreshToken = generateToken();
+  await db.insert(sessions).values({
+    userId,
+    refreshTokenHash: hashToken(refreshToken),
+    expiresAt: addHours(new Date(), SESSION_LIFETIME_HOURS),
+    ...buildAccessTokenColumns(accessToken),
+  });
+  return { accessToken, refreshToken };
+}
+
+/** Issues a new access token. The refresh token stays valid, so a lost response is harmless. */
+export async function refreshSession(context, refreshToken) {
+  const { db } = context;
+  const [session] = await db
+    .select({
+      id: sessions.id,
+      userId: users.id,
+      isUserActive: users.active,
+      expiresAt: sessions.expiresAt,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.refreshTokenHash, hashToken(refreshToken)));
+  if (session && !session.isUserActive) {
+    throw new ApiError('inactive');
+  }
+  if (!session || session.expiresAt <= new Date()) {
+    throw new ApiError('unauthenticated');
+  }
+  const accessToken = generateToken();
+  await db
+    .update(sessions)
+    .set(buildAccessTokenColumns(accessToken))
+    .where(eq(sessions.id, session.id));
+  return { accessToken, refreshToken, profile: await getProfile(context, session.userId) };
+}
+
+export async function deleteSession({ db }, refreshToken) {
+  await db.delete(sessions).where(eq(sessions.refreshTokenHash, hashToken(refreshToken)));
+}
+
+/** Returns the active user who holds `accessToken`, or throws `unauthenticated`. */
+export async function authenticateAccessToken({ db }, accessToken) {
+  const now = new Date();
+  const { id, email, fullName, role, affiliateId, language } = users;
+  const [actor] = await db
+    .select({ id, email, fullName, role, affiliateId, language, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.accessTokenHash, hashToken(accessToken)),
+        gt(sessions.accessTokenExpiresAt, now),
+        gt(sessions.expiresAt, now),
+        eq(users.active, true),
+      ),
+    );
+  if (!actor) {
+    throw new ApiError('unauthenticated');
+  }
+  return actor;
+}

@@ -1,0 +1,79 @@
+import { and, desc, eq, inArray } from 'drizzle-orm';
+import { getPreviousMonth } from '../../../contract/dates.js';
+import { ApiError } from '../../../contract/errors.js';
+import { assertCurrentRates } from '../../../contract/pctRates.js';
+import { createPctReportInputSchema } from '../../../contract/pctReports.js';
+import { calculateLineTotalCents, calculateTotalCents } from '../../../contract/pctTotals.js';
+import { isFiled } from '../../../contract/submissions.js';
+import { pctLines, pctReports } from '../../db/schema/index.js';
+import { acquireTransactionLock } from '../../db/transactions.js';
+import { listPctRates } from '../pctRates/pctRates.service.js';
+
+async function findReportForMonth(db, affiliateId, month) {
+  const [report] = await db
+    .select({ id: pctReports.id, status: pctReports.status })
+    .from(pctReports)
+    .where(and(eq(pctReports.affiliateId, affiliateId), eq(pctReports.month, month)));
+  return report;
+}
+
+function listLines(db, reportIds) {
+  return db
+    .select()
+    .from(pctLines)
+    .where(inArray(pctLines.reportId, reportIds))
+    .orderBy(pctLines.category);
+}
+
+async function assertMonthAvailable(db, { id, affiliateId }, month) {
+  // The unique constraint alone would abort the transaction before `existingId` could be read.
+  await acquireTransactionLock(db, `pct-report/${affiliateId}/${month}`);
+  const existingReport = await findReportForMonth(db, affiliateId, month);
+  if (existingReport && existingReport.id !== id) {
+    throw new ApiError('duplicate_month', { existingId: existingReport.id });
+  }
+}
+
+async function upsertReport(context, sharedColumns, input) {
+  const { db } = context;
+  const { month, lines, adjustmentCents, adjustmentNote } = input;
+  await assertMonthAvailable(db, sharedColumns, month);
+  assertCurrentRates(await listPctRates(context), input);
+
+  const totalCents = calculateTotalCents(input);
+  const row = { ...sharedColumns, month, adjustmentCents, adjustmentNote, totalCents };
+  await db.insert(pctReports).values(row).onConflictDoUpdate({ target: pctReports.id, set: row });
+  await db.delete(pctLines).where(eq(pctLines.reportId, row.id));
+  await db.insert(pctLines).values(
+    lines.map(line => ({
+      ...line,
+      reportId: row.id,
+      lineTotalCents: calculateLineTotalCents(line),
+    })),
+  );
+}
+
+async function attachLines({ db }, reports) {
+  const reportIds = reports.map(report => report.id);
+  const lines = await listLines(db, reportIds);
+  return reports.map(report => ({
+    ...report,
+    lines: lines.filter(line => line.reportId === report.id),
+  }));
+}
+
+async function loadPreviousLines({ db }, { affiliateId, month }) {
+  const report = await findReportForMonth(db, affiliateId, getPreviousMonth(month));
+  return { previousLines: report && isFiled(report) ? await listLines(db, [report.id]) : null };
+}
+
+/** @type {import('../submissions/submissionWrites.service.js').SubmissionKind} */
+export const pctReportKind = {
+  name: 'pct_report',
+  table: pctReports,
+  listOrder: [desc(pctReports.month), desc(pctReports.createdAt), desc(pctReports.id)],
+  createInputSchema: createPctReportInputSchema,
+  upsertRecord: upsertReport,
+  attachRelations: attachLines,
+  loadDetailFields: loadPreviousLines,
+};

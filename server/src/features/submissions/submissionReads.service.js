@@ -1,0 +1,64 @@
+// Reads that are the same for every kind of submission. See SubmissionKind for `kind`.
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { assertRecordVisible, resolveAffiliateScope } from '../../../contract/permissions.js';
+import { eqIfPresent } from '../../db/filters.js';
+import { fetchPage } from '../../db/paging.js';
+import { affiliates, users } from '../../db/schema/index.js';
+import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
+import { listAuditEvents } from '../audit/audit.service.js';
+
+function selectSubmissions(db, { name, table }, otherColumns) {
+  const { signatureSvg, ...summaryColumns } = getTableColumns(table);
+  return db
+    .select({
+      kind: sql`${name}::text`,
+      ...summaryColumns,
+      affiliate: affiliateSummaryColumns,
+      authorName: users.fullName,
+      ...otherColumns,
+    })
+    .from(table)
+    .innerJoin(affiliates, eq(affiliates.id, table.affiliateId))
+    .innerJoin(users, eq(users.id, table.authorId));
+}
+
+/** Returns the summaries that match `condition`. The caller is responsible for scope. */
+export async function findSubmissions(context, kind, condition) {
+  const rows = await selectSubmissions(context.db, kind).where(condition);
+  return kind.attachRelations(context, rows);
+}
+
+/** Each of `filters` names a column of the kind's table and the value that it must have. */
+export async function listSubmissions(context, kind, { page, affiliateId, ...filters }) {
+  const { table } = kind;
+  const query = selectSubmissions(context.db, kind)
+    .where(
+      and(
+        eqIfPresent(table.affiliateId, resolveAffiliateScope(context.actor, affiliateId)),
+        ...Object.entries(filters).map(([column, value]) => eqIfPresent(table[column], value)),
+      ),
+    )
+    .orderBy(...kind.listOrder);
+  const result = await fetchPage(query, page);
+  return { ...result, items: await kind.attachRelations(context, result.items) };
+}
+
+export async function getSubmission(context, kind, id) {
+  const { table } = kind;
+  const [row] = await selectSubmissions(context.db, kind, {
+    signatureSvg: table.signatureSvg,
+  }).where(eq(table.id, id));
+  assertRecordVisible(context.actor, row);
+  const [submission] = await kind.attachRelations(context, [row]);
+  return {
+    ...submission,
+    ...(await kind.loadDetailFields?.(context, submission)),
+    auditEvents: await listAuditEvents(context, id),
+  };
+}
+
+/** Returns the row of `id`, or undefined, and locks it until the transaction ends. */
+export async function lockSubmission({ db }, { name, table }, id) {
+  const [row] = await db.select().from(table).where(eq(table.id, id)).for('update');
+  return row && { ...row, kind: name };
+}

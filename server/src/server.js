@@ -1,0 +1,58 @@
+// Starts and stops one server process: the database pool, the job workers and the HTTP listener.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApp } from './app.js';
+import { CommandError } from './cli/runCommand.js';
+import { openDatabase } from './db/database.js';
+import { assertDatabaseMigrated } from './db/migrations.js';
+import { startJobQueue, startWorkers } from './jobs/jobQueue.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
+
+async function startHttpServer(app, { host, port }) {
+  const httpServer = createServer(app).listen(port, host);
+  await once(httpServer, 'listening').catch(error => {
+    throw new CommandError(`Cannot listen on HOST=${host}, PORT=${port}: ${error.code}`);
+  });
+  return httpServer;
+}
+
+/** Lets running requests finish, for at most SHUTDOWN_TIMEOUT_MS. */
+async function stopHttpServer(httpServer) {
+  // A keep-alive connection that becomes idle after close() would otherwise stay open.
+  const idleCheck = setInterval(
+    () => httpServer.closeIdleConnections(),
+    IDLE_CONNECTION_CHECK_INTERVAL_MS,
+  );
+  const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleCheck);
+  clearTimeout(timeout);
+}
+
+/** Serves requests until SIGINT or SIGTERM. Resolves to the port once it is listening. */
+export async function startServer({ config, logger, mailTransport }) {
+  await assertDatabaseMigrated(config.databaseUrl);
+  const db = openDatabase(config.databaseUrl, logger);
+  const jobQueue = await startJobQueue({ db, logger });
+  const httpServer = await startHttpServer(createApp({ db, jobQueue, config, logger }), config);
+  await startWorkers({ db, jobQueue, config, logger, mailTransport });
+
+  async function stopServer(signal) {
+    if (!httpServer.listening) {
+      return;
+    }
+    logger.info({ signal }, 'Shutting down');
+    await stopHttpServer(httpServer);
+    await jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
+    await db.$client.end();
+    process.exit(0);
+  }
+  process.on('SIGINT', stopServer);
+  process.on('SIGTERM', stopServer);
+
+  const { port } = httpServer.address();
+  logger.info({ host: config.host, port }, 'Listening');
+  return port;
+}
