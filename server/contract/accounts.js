@@ -27,6 +27,15 @@ export const forgotPasswordInputSchema = v.object({ email: emailSchema });
 
 export const setPasswordInputSchema = v.object({ token: tokenSchema, password: newPasswordSchema });
 
+/** The fields of the set-password page. */
+export const setPasswordFormSchema = v.pipe(
+  v.object({ password: newPasswordSchema, confirmation: v.string() }),
+  v.forward(
+    v.check(form => form.confirmation === form.password, 'password_mismatch'),
+    ['confirmation'],
+  ),
+);
+
 export const changePasswordInputSchema = v.object({
   currentPassword: existingPasswordSchema,
   newPassword: newPasswordSchema,

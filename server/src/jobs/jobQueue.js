@@ -11,6 +11,8 @@ export async function startJobQueue({ db, logger }) {
   await jobQueue.start();
   for (const { name, queueOptions } of jobs) {
     await jobQueue.createQueue(name, queueOptions);
+    // createQueue leaves an existing queue with the options of the release that created it.
+    await jobQueue.updateQueue(name, queueOptions);
   }
   return jobQueue;
 }
@@ -26,12 +28,23 @@ async function runJob(dependencies, job, data) {
   }
 }
 
+/** A worker takes one job at a time, because pg-boss completes or fails a batch as a whole. */
+async function startWorker(dependencies, job) {
+  const { jobQueue } = dependencies;
+  const workerId = await jobQueue.work(job.name, ([{ data }]) => {
+    // Skips the polling interval after this job, so that a backlog is processed without pauses.
+    jobQueue.notifyWorker(workerId);
+    return runJob(dependencies, job, data);
+  });
+}
+
 export async function startWorkers(dependencies) {
   const { jobQueue, config } = dependencies;
   for (const job of jobs) {
-    await jobQueue.work(job.name, ([{ data }]) => runJob(dependencies, job, data));
-    if (job.cron) {
-      await jobQueue.schedule(job.name, job.cron, {}, { tz: config.timeZone });
+    const { name, cron, workerCount = 1 } = job;
+    await Promise.all(Array.from({ length: workerCount }, () => startWorker(dependencies, job)));
+    if (cron) {
+      await jobQueue.schedule(name, cron, {}, { tz: config.timeZone });
     }
   }
 }

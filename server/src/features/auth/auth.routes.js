@@ -21,7 +21,7 @@ export const authRoutes = [
     request: { body: loginInputSchema },
     responses: { 200: sessionSchema },
     async handler(req, res) {
-      res.json(await logInUser(req.context, req.input.body));
+      res.json(await logInUser(req.context, req.input.body, req.ip));
     },
   },
   {

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, ne } from 'drizzle-orm';
 import { ApiError } from '../../../contract/errors.js';
 import { sessions, users } from '../../db/schema/index.js';
 import { getProfile } from '../users/profiles.service.js';
@@ -57,6 +57,13 @@ export async function refreshSession(context, refreshToken) {
 
 export async function deleteSession({ db }, refreshToken) {
   await db.delete(sessions).where(eq(sessions.refreshTokenHash, hashToken(refreshToken)));
+}
+
+/** Ends every session of `userId`, except `keptSessionId` if it is given. */
+export async function deleteUserSessions({ db }, userId, keptSessionId) {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), keptSessionId && ne(sessions.id, keptSessionId)));
 }
 
 /** Returns the active user who holds `accessToken`, or throws `unauthenticated`. */

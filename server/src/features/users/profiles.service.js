@@ -30,3 +30,8 @@ export async function getProfile({ db }, userId) {
   const [profile] = await selectProfiles(db).where(eq(users.id, userId));
   return profile;
 }
+
+export async function updateOwnProfile(context, { language }) {
+  await context.db.update(users).set({ language }).where(eq(users.id, context.actor.id));
+  return getProfile(context, context.actor.id);
+}

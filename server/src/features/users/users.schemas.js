@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES, ROLES, USER_STATUSES } from '../../../contract/enums.js';
 import { idSchema, timestampSchema } from '../../../contract/fields.js';
-import { createNamedSchema } from '../../http/responseSchemas.js';
+import { createNamedSchema, createPageSchema } from '../../http/responseSchemas.js';
 import { affiliateSummarySchema } from '../affiliates/affiliates.schemas.js';
 
 export const profileSchema = createNamedSchema('Profile', {
@@ -17,3 +17,5 @@ export const profileSchema = createNamedSchema('Profile', {
   language: v.picklist(LANGUAGES),
   createdAt: timestampSchema,
 });
+
+export const profilePageSchema = createPageSchema('ProfilePage', profileSchema);
