@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { check, date, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { currentTimestampColumn, idColumn } from './columns.js';
 import { affiliateTypeEnum } from './enums.js';
 
@@ -40,3 +50,9 @@ export const officerPositions = pgTable(
     check('officer_positions_dates_check', sql`${table.endDate} >= ${table.startDate}`),
   ],
 );
+
+/** At most one row, which triggers set to the last transaction that changed either table above. */
+export const directoryVersion = pgTable('directory_version', {
+  id: integer().primaryKey(),
+  transactionId: bigint({ mode: 'number' }).notNull(),
+});

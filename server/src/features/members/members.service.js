@@ -1,0 +1,49 @@
+import { desc, eq, inArray } from 'drizzle-orm';
+import { assertRecordVisible } from '../../../contract/permissions.js';
+import { affiliates, duesPayments, members } from '../../db/schema/index.js';
+import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
+
+// Columns are selected by name, so that ssnLast4 and the search keys never leave the database.
+export const memberSummaryColumns = {
+  id: members.id,
+  memberNumber: members.memberNumber,
+  firstName: members.firstName,
+  lastName: members.lastName,
+  status: members.status,
+  paidThrough: members.paidThrough,
+  affiliateId: members.affiliateId,
+};
+
+export function listMemberSummaries({ db }, memberIds) {
+  return db
+    .select(memberSummaryColumns)
+    .from(members)
+    .where(inArray(members.id, memberIds))
+    .orderBy(members.lastNameKey, members.firstNameKey, members.id);
+}
+
+function listDuesPayments({ db }, memberId) {
+  return db
+    .select()
+    .from(duesPayments)
+    .where(eq(duesPayments.memberId, memberId))
+    .orderBy(desc(duesPayments.month));
+}
+
+export async function getMember(context, memberId) {
+  const [member] = await context.db
+    .select({
+      ...memberSummaryColumns,
+      classification: members.classification,
+      pctCategory: members.pctCategory,
+      initiationDate: members.initiationDate,
+      phone: members.phone,
+      email: members.email,
+      affiliate: affiliateSummaryColumns,
+    })
+    .from(members)
+    .innerJoin(affiliates, eq(affiliates.id, members.affiliateId))
+    .where(eq(members.id, memberId));
+  assertRecordVisible(context.actor, member);
+  return { ...member, duesPayments: await listDuesPayments(context, memberId) };
+}
