@@ -37,7 +37,7 @@ function buildTextConditions(q) {
   ];
 }
 
-function buildFilterCondition(actor, { affiliateId, status, paidThrough, paidBefore }) {
+export function buildFilterCondition(actor, { affiliateId, status, paidThrough, paidBefore }) {
   return and(
     eqIfPresent(members.affiliateId, resolveAffiliateScope(actor, affiliateId)),
     eqIfPresent(members.status, status),
