@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Tradehall</string>
+    <string name="app_name" translatable="false">Tradehall</string>
 </resources>
