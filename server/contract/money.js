@@ -9,7 +9,7 @@ const AMOUNT_PATTERNS = [
 
 /**
  * Converts an unsigned dollar amount, as people type it, to integer cents.
- * Returns null if `text` is not an unambiguous amount.
+ * Returns null if `text` is not an unambiguous amount, or is too large to represent exactly.
  */
 export function parseDollarsToCents(text) {
   const amountText = text.replace(/^\s*(US)?\$|\$(\s?US)?\s*$/, '').trim();
@@ -18,5 +18,6 @@ export function parseDollarsToCents(text) {
     return null;
   }
   const [, dollarDigits, centDigits = ''] = match;
-  return Number(dollarDigits.replace(/\D/g, '') + centDigits.padEnd(2, '0'));
+  const cents = Number(dollarDigits.replace(/\D/g, '') + centDigits.padEnd(2, '0'));
+  return Number.isSafeInteger(cents) ? cents : null;
 }

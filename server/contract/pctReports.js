@@ -33,10 +33,17 @@ function hasEveryCategory(lines) {
   return PCT_CATEGORIES.every(category => lines.some(line => line.category === category));
 }
 
-const linesSchema = v.pipe(
+const completeLinesSchema = v.pipe(
   v.array(lineSchema),
   v.length(PCT_CATEGORIES.length, 'lines_incomplete'),
   v.check(hasEveryCategory, 'lines_incomplete'),
+);
+
+// `v.array` validates every item before the length, which would report one issue per excess item.
+const linesSchema = v.lazy(input =>
+  Array.isArray(input) && input.length > PCT_CATEGORIES.length
+    ? v.never('lines_incomplete')
+    : completeLinesSchema,
 );
 
 const adjustmentNoteRequiredCheck = v.forward(

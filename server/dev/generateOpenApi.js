@@ -28,11 +28,17 @@ function extractComponent(key, value) {
   return { $ref: `#/components/schemas/${value.title}` };
 }
 
+/** Inlines a lazy schema, whose reference to `$defs` would not resolve in the document. */
+function inlineLazySchema({ valibotSchema }) {
+  return valibotSchema.type === 'lazy' ? convertSchema(valibotSchema.getter()) : undefined;
+}
+
 function convertSchema(schema) {
-  const { $schema, ...jsonSchema } = toJsonSchema(schema, {
+  const { $schema, $defs, ...jsonSchema } = toJsonSchema(schema, {
     target: 'draft-2020-12',
     typeMode: 'input',
     ignoreActions: ['check', 'partial_check', 'to_lower_case', 'transform', 'trim'],
+    overrideSchema: inlineLazySchema,
   });
   return JSON.parse(JSON.stringify(jsonSchema), extractComponent);
 }
