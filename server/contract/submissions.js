@@ -5,6 +5,8 @@ import { ApiError } from './errors.js';
 import { idSchema, noteSchema, pageSchema, requireText, timestampSchema } from './fields.js';
 import { isSignatureEmpty, signatureSchema } from './signature.js';
 
+export const FILED_STATUSES = ['submitted', 'accepted'];
+
 const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
 export const submissionInputEntries = {
@@ -51,7 +53,7 @@ export function isEditable({ status }) {
 
 /** Returns true if the International holds a signed, unreturned copy of the submission. */
 export function isFiled({ status }) {
-  return status === 'submitted' || status === 'accepted';
+  return FILED_STATUSES.includes(status);
 }
 
 export function canAccept({ status }) {

@@ -34,6 +34,7 @@ async function upsertUpdate({ db }, sharedColumns, input) {
     .insert(officerUpdates)
     .values(row)
     .onConflictDoUpdate({ target: officerUpdates.id, set: row });
+  return row;
 }
 
 async function attachPositions({ db }, updates) {

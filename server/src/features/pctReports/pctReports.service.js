@@ -4,19 +4,21 @@ import { ApiError } from '../../../contract/errors.js';
 import { assertCurrentRates } from '../../../contract/pctRates.js';
 import { createPctReportInputSchema } from '../../../contract/pctReports.js';
 import { calculateLineTotalCents, calculateTotalCents } from '../../../contract/pctTotals.js';
-import { isFiled } from '../../../contract/submissions.js';
+import { FILED_STATUSES } from '../../../contract/submissions.js';
 import { pctLines, pctReports } from '../../db/schema/index.js';
 import { acquireTransactionLock } from '../../db/transactions.js';
 import { listPctRates } from '../pctRates/pctRates.service.js';
 
-async function findReportForMonth(db, affiliateId, month) {
-  const [report] = await db
-    .select({ id: pctReports.id, status: pctReports.status })
+function selectReportId(db, { affiliateId, month }, otherCondition) {
+  return db
+    .select({ id: pctReports.id })
     .from(pctReports)
-    .where(and(eq(pctReports.affiliateId, affiliateId), eq(pctReports.month, month)));
-  return report;
+    .where(
+      and(eq(pctReports.affiliateId, affiliateId), eq(pctReports.month, month), otherCondition),
+    );
 }
 
+/** `reportIds` is an array or a subquery. */
 function listLines(db, reportIds) {
   return db
     .select()
@@ -28,7 +30,7 @@ function listLines(db, reportIds) {
 async function assertMonthAvailable(db, { id, affiliateId }, month) {
   // The unique constraint alone would abort the transaction before `existingId` could be read.
   await acquireTransactionLock(db, `pct-report/${affiliateId}/${month}`);
-  const existingReport = await findReportForMonth(db, affiliateId, month);
+  const [existingReport] = await selectReportId(db, { affiliateId, month });
   if (existingReport && existingReport.id !== id) {
     throw new ApiError('duplicate_month', { existingId: existingReport.id });
   }
@@ -51,6 +53,7 @@ async function upsertReport(context, sharedColumns, input) {
       lineTotalCents: calculateLineTotalCents(line),
     })),
   );
+  return { ...row, lines };
 }
 
 async function attachLines({ db }, reports) {
@@ -63,8 +66,14 @@ async function attachLines({ db }, reports) {
 }
 
 async function loadPreviousLines({ db }, { affiliateId, month }) {
-  const report = await findReportForMonth(db, affiliateId, getPreviousMonth(month));
-  return { previousLines: report && isFiled(report) ? await listLines(db, [report.id]) : null };
+  // A write does not lock the previous report, so one statement reads its status and its lines.
+  const previousReportId = selectReportId(
+    db,
+    { affiliateId, month: getPreviousMonth(month) },
+    inArray(pctReports.status, FILED_STATUSES),
+  );
+  const lines = await listLines(db, previousReportId);
+  return { previousLines: lines.length > 0 ? lines : null };
 }
 
 /** @type {import('../submissions/submissionWrites.service.js').SubmissionKind} */

@@ -3,13 +3,14 @@ import { unionAll } from 'drizzle-orm/pg-core';
 import { ApiError } from '../../../contract/errors.js';
 import { assertTransition, canAccept, canReturn } from '../../../contract/submissions.js';
 import { fetchPage } from '../../db/paging.js';
-import { runInTransaction } from '../../db/transactions.js';
+import { runInSnapshot, runInTransaction } from '../../db/transactions.js';
 import { recordAuditEvent } from '../audit/audit.service.js';
 import { officerUpdateKind } from '../officerUpdates/officerUpdates.service.js';
 import { pctReportKind } from '../pctReports/pctReports.service.js';
+import { notifyDecision } from '../submissions/notifications.service.js';
 import {
   findSubmissions,
-  getSubmission,
+  getSubmissionInTransaction,
   lockSubmission,
 } from '../submissions/submissionReads.service.js';
 
@@ -34,19 +35,26 @@ async function countSubmittedByKind(db) {
   return countByKind;
 }
 
+async function findSubmissionsInOrder(context, kinds, ids) {
+  const summaries = [];
+  for (const kind of kinds) {
+    summaries.push(...(await findSubmissions(context, kind, inArray(kind.table.id, ids))));
+  }
+  return summaries.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
 /** Returns one page of submitted records, oldest first. */
-export async function listReviewQueue(context, { kind: kindName, page }) {
+export function listReviewQueue(context, { kind: kindName, page }) {
   const kinds = KINDS.filter(kind => !kindName || kind.name === kindName);
-  const entryPage = await fetchPage(selectQueueEntries(context.db, kinds), page);
-  const ids = entryPage.items.map(entry => entry.id);
-  const summariesOfEachKind = await Promise.all(
-    kinds.map(kind => findSubmissions(context, kind, inArray(kind.table.id, ids))),
-  );
-  return {
-    ...entryPage,
-    items: summariesOfEachKind.flat().sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
-    countByKind: await countSubmittedByKind(context.db),
-  };
+  return runInSnapshot(context, async snapshot => {
+    const entryPage = await fetchPage(selectQueueEntries(snapshot.db, kinds), page);
+    const ids = entryPage.items.map(entry => entry.id);
+    return {
+      ...entryPage,
+      items: await findSubmissionsInOrder(snapshot, kinds, ids),
+      countByKind: await countSubmittedByKind(snapshot.db),
+    };
+  });
 }
 
 async function lockSubmissionOfAnyKind(context, id) {
@@ -65,7 +73,9 @@ async function recordDecision(context, kind, { id, version }, { status, comment 
     .set({ status, reviewComment: comment, version: version + 1, updatedAt: new Date() })
     .where(eq(kind.table.id, id));
   await recordAuditEvent(context, { entityType: kind.name, entityId: id, action: status, comment });
-  return getSubmission(context, kind, id);
+  const submission = await getSubmissionInTransaction(context, kind, id);
+  await notifyDecision(context, submission);
+  return submission;
 }
 
 export function acceptSubmission(context, id, { version }) {

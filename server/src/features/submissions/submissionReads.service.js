@@ -1,9 +1,11 @@
 // Reads that are the same for every kind of submission. See SubmissionKind for `kind`.
+// A row and its relations are separate queries, so each read needs a snapshot or the row's lock.
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { assertRecordVisible, resolveAffiliateScope } from '../../../contract/permissions.js';
 import { eqIfPresent } from '../../db/filters.js';
 import { fetchPage } from '../../db/paging.js';
 import { affiliates, users } from '../../db/schema/index.js';
+import { runInSnapshot } from '../../db/transactions.js';
 import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
 import { listAuditEvents } from '../audit/audit.service.js';
 
@@ -22,28 +24,30 @@ function selectSubmissions(db, { name, table }, otherColumns) {
     .innerJoin(users, eq(users.id, table.authorId));
 }
 
-/** Returns the summaries that match `condition`. The caller is responsible for scope. */
+/** Returns the summaries that match `condition`. The caller provides the scope and the snapshot. */
 export async function findSubmissions(context, kind, condition) {
   const rows = await selectSubmissions(context.db, kind).where(condition);
   return kind.attachRelations(context, rows);
 }
 
 /** Each of `filters` names a column of the kind's table and the value that it must have. */
-export async function listSubmissions(context, kind, { page, affiliateId, ...filters }) {
-  const { table } = kind;
-  const query = selectSubmissions(context.db, kind)
-    .where(
-      and(
-        eqIfPresent(table.affiliateId, resolveAffiliateScope(context.actor, affiliateId)),
-        ...Object.entries(filters).map(([column, value]) => eqIfPresent(table[column], value)),
-      ),
-    )
-    .orderBy(...kind.listOrder);
-  const result = await fetchPage(query, page);
-  return { ...result, items: await kind.attachRelations(context, result.items) };
+export function listSubmissions(context, kind, { page, affiliateId, ...filters }) {
+  const { table, listOrder } = kind;
+  const condition = and(
+    eqIfPresent(table.affiliateId, resolveAffiliateScope(context.actor, affiliateId)),
+    ...Object.entries(filters).map(([column, value]) => eqIfPresent(table[column], value)),
+  );
+  return runInSnapshot(context, async snapshot => {
+    const query = selectSubmissions(snapshot.db, kind)
+      .where(condition)
+      .orderBy(...listOrder);
+    const result = await fetchPage(query, page);
+    return { ...result, items: await kind.attachRelations(snapshot, result.items) };
+  });
 }
 
-export async function getSubmission(context, kind, id) {
+/** Like `getSubmission`, in a snapshot or in a transaction that holds the row's lock. */
+export async function getSubmissionInTransaction(context, kind, id) {
   const { table } = kind;
   const [row] = await selectSubmissions(context.db, kind, {
     signatureSvg: table.signatureSvg,
@@ -55,6 +59,11 @@ export async function getSubmission(context, kind, id) {
     ...(await kind.loadDetailFields?.(context, submission)),
     auditEvents: await listAuditEvents(context, id),
   };
+}
+
+/** Returns one submission with its signature and history, or throws `not_found`. */
+export function getSubmission(context, kind, id) {
+  return runInSnapshot(context, snapshot => getSubmissionInTransaction(snapshot, kind, id));
 }
 
 /** Returns the row of `id`, or undefined, and locks it until the transaction ends. */

@@ -13,7 +13,8 @@ import { runInTransaction } from '../../db/transactions.js';
 import { assertAffiliateExists } from '../affiliates/affiliates.service.js';
 import { recordAuditEvent } from '../audit/audit.service.js';
 import { runIdempotentWrite } from './idempotency.service.js';
-import { getSubmission, lockSubmission } from './submissionReads.service.js';
+import { notifyDraftReady } from './notifications.service.js';
+import { getSubmissionInTransaction, lockSubmission } from './submissionReads.service.js';
 
 /**
  * @typedef {object} SubmissionKind What differs between PCT reports and officer updates.
@@ -21,8 +22,8 @@ import { getSubmission, lockSubmission } from './submissionReads.service.js';
  * @property {import('drizzle-orm/pg-core').PgTable} table
  * @property {import('drizzle-orm').SQL[]} listOrder
  * @property {(currentDate: string) => object} createInputSchema
- * @property {(context, sharedColumns, input) => Promise<void>} upsertRecord Checks the kind's own
- *   rules, then writes the row whose id is `sharedColumns.id`.
+ * @property {(context, sharedColumns, input) => Promise<object>} upsertRecord Checks the kind's own
+ *   rules, writes the row whose id is `sharedColumns.id`, and resolves to the stored values.
  * @property {(context, rows) => Promise<object[]>} attachRelations
  * @property {(context, submission) => Promise<object>} [loadDetailFields]
  * @property {(context, row) => Promise<void>} [applyAcceptance]
@@ -62,8 +63,7 @@ async function prepareInsert(context, input) {
   return { id: randomUUID(), affiliateId, authorId: context.actor.id, version: 1 };
 }
 
-async function prepareUpdate(context, kind, id, input) {
-  const row = await lockSubmission(context, kind, id);
+function prepareUpdate(context, row, input) {
   assertRecordVisible(context.actor, row);
   const affiliateId = resolveAffiliateId(context.actor, input.affiliateId ?? row.affiliateId);
   if (affiliateId !== row.affiliateId) {
@@ -73,7 +73,7 @@ async function prepareUpdate(context, kind, id, input) {
     throw createFieldError('version', 'required');
   }
   assertTransition(row, isEditable, input.version);
-  return { id, affiliateId, authorId: row.authorId, version: row.version + 1 };
+  return { id: row.id, affiliateId, authorId: row.authorId, version: row.version + 1 };
 }
 
 async function writeSubmission(context, kind, { id, body }) {
@@ -82,18 +82,22 @@ async function writeSubmission(context, kind, { id, body }) {
     assertPermission(actor, 'submissions.submit');
   }
   const input = parseInput(kind.createInputSchema(currentDate), body);
+  const previousRow = id && (await lockSubmission(context, kind, id));
   const identityColumns = id
-    ? await prepareUpdate(context, kind, id, input)
+    ? prepareUpdate(context, previousRow, input)
     : await prepareInsert(context, input);
   const sharedColumns = { ...identityColumns, ...buildStatusColumns(actor, input) };
-  await kind.upsertRecord(context, sharedColumns, input);
+  const record = await kind.upsertRecord(context, sharedColumns, input);
   await recordAuditEvent(context, {
     entityType: kind.name,
-    entityId: sharedColumns.id,
+    entityId: record.id,
     action: input.status === 'draft' ? 'drafted' : 'submitted',
-    details: { ...input, ...sharedColumns },
+    details: record,
   });
-  return sharedColumns.id;
+  if (record.status === 'draft' && previousRow?.status !== 'draft') {
+    await notifyDraftReady(context, await getSubmissionInTransaction(context, kind, record.id));
+  }
+  return record.id;
 }
 
 /**
@@ -107,7 +111,10 @@ export function saveSubmission(context, kind, { id, body, idempotencyKey }) {
       { key: idempotencyKey, request: { kind: kind.name, id, body } },
       () => writeSubmission(transaction, kind, { id, body }),
     );
-    return { submission: await getSubmission(transaction, kind, recordId), isReplay };
+    if (isReplay) {
+      await lockSubmission(transaction, kind, recordId);
+    }
+    return { submission: await getSubmissionInTransaction(transaction, kind, recordId), isReplay };
   });
 }
 
