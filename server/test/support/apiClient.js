@@ -39,9 +39,8 @@ export function createClientWithToken(accessToken) {
 
 export const anonymousClient = createClientWithToken(null);
 
-/** Creates a user (see `createUser`) and returns a client that is signed in as that user. */
-export async function createApiClient(userOverrides) {
-  const user = await createUser(userOverrides);
+/** Returns a client with a new session of `user`. */
+export async function signInUser(user) {
   const tokens = await createSession(testServer, user.id);
   return {
     ...createClientWithToken(tokens.accessToken),
@@ -49,4 +48,9 @@ export async function createApiClient(userOverrides) {
     tokens,
     affiliateId: user.affiliateId,
   };
+}
+
+/** Creates a user (see `createUser`) and returns a client that is signed in as that user. */
+export async function createApiClient(userOverrides) {
+  return signInUser(await createUser(userOverrides));
 }
