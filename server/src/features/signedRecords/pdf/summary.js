@@ -54,9 +54,10 @@ function drawPanel(pdf, { affiliate, highlight }) {
 
 export function drawSummary(pdf, content) {
   const top = pdf.y;
+  drawText(pdf, content.title, TEXT_STYLES.title);
+  const titleBottom = pdf.y;
   drawStatusBadge(pdf, content.status, top + 3);
-  drawText(pdf, content.title, TEXT_STYLES.title, { y: top });
-  drawText(pdf, content.subtitle, TEXT_STYLES.subtitle);
+  drawText(pdf, content.subtitle, TEXT_STYLES.subtitle, { y: titleBottom });
   pdf.y += 12;
   drawPanel(pdf, content);
   pdf.y += 10;

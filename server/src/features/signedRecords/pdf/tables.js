@@ -11,8 +11,8 @@ const ROW_PADDING_TOP = 5;
 const ROW_PADDING_BOTTOM = 3;
 const FIELD_LABEL_WIDTH = 140;
 const FIELD_VALUE_WIDTH = CONTENT_WIDTH - FIELD_LABEL_WIDTH;
-const EVENT_SUMMARY_WIDTH = 290;
-const COMMENT_INDENT = 12;
+const EVENT_TIMESTAMP_WIDTH = 200;
+const EVENT_SUMMARY_WIDTH = CONTENT_WIDTH - EVENT_TIMESTAMP_WIDTH;
 
 /** Calls `drawCells` with the y coordinate of the row's text. It draws the tallest cell last. */
 function drawRow(pdf, drawCells) {
@@ -64,10 +64,11 @@ export function drawHistory(pdf, { heading, events }) {
     ensureSpace(pdf, measureEventMinHeight(pdf, event));
     drawDivider(pdf);
     drawRow(pdf, y => {
-      drawText(pdf, event.timestamp, TEXT_STYLES.caption, { y: y + 2, align: 'right' });
-      drawText(pdf, event.summary, TEXT_STYLES.body, { y, width: EVENT_SUMMARY_WIDTH });
+      const x = CONTENT_LEFT + EVENT_TIMESTAMP_WIDTH;
+      drawText(pdf, event.timestamp, TEXT_STYLES.caption, { y: y + 2 });
+      drawText(pdf, event.summary, TEXT_STYLES.body, { x, y });
       if (event.comment) {
-        drawText(pdf, event.comment, TEXT_STYLES.secondary, { x: CONTENT_LEFT + COMMENT_INDENT });
+        drawText(pdf, event.comment, TEXT_STYLES.secondary, { x });
       }
     });
   }
