@@ -43,5 +43,5 @@ export async function seedDatabase({ db, currentDate }) {
     }
     await insertDuesPayments(transaction);
   });
-  await db.execute(sql`analyze`);
+  await db.execute(sql`vacuum analyze`);
 }
