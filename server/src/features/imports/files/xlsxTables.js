@@ -1,0 +1,52 @@
+import { unzipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import { CommandError } from '../../../cli/runCommand.js';
+import { assertSizeLimit, MAX_UNPACKED_XLSX_MEGABYTES } from './sizeLimits.js';
+
+const EXCEL_PRECISION = 15;
+
+/** Sums the sizes in the archive's directory, without inflating any entry. */
+async function getUnpackedByteCount(buffer) {
+  let byteCount = 0;
+  unzipSync(buffer, {
+    filter(entry) {
+      byteCount += entry.originalSize;
+      return false;
+    },
+  });
+  return byteCount;
+}
+
+/** Returns `number` as Excel shows it: without binary rounding error, or with an exponent. */
+function formatNumber(number) {
+  const text = number.toPrecision(EXCEL_PRECISION);
+  return text.includes('e') ? text : String(Number(text));
+}
+
+function formatCell(value) {
+  if (value instanceof Date) {
+    return value.toJSON()?.slice(0, 10) ?? '#NUM!';
+  }
+  return typeof value === 'number' ? formatNumber(value) : String(value ?? '');
+}
+
+function throwUnreadableError(error) {
+  throw new CommandError(
+    'FILE is damaged, or is an archive other than an XLSX workbook. Save it as CSV or XLSX.',
+    { cause: error },
+  );
+}
+
+/** Returns one table per sheet, with each cell as the text that a CSV file would hold. */
+export async function readXlsxTables(buffer) {
+  const unpackedByteCount = await getUnpackedByteCount(buffer).catch(throwUnreadableError);
+  assertSizeLimit('unpacked XLSX file', unpackedByteCount, MAX_UNPACKED_XLSX_MEGABYTES);
+  const sheets = await readExcelFile(buffer).catch(throwUnreadableError);
+  return sheets.map(({ sheet, data: rows }) => ({
+    sheetName: sheet,
+    getLeadingRows: rowCount => rows.slice(0, rowCount).map(row => row.map(formatCell)),
+    forEachRow(callback) {
+      rows.forEach((row, index) => callback({ cells: row.map(formatCell), rowNumber: index + 1 }));
+    },
+  }));
+}
