@@ -23,6 +23,9 @@ const LOCALES = [enUS, fr, es];
 const TIME_PATTERN = /[T ]\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([AP]M|Z|[+-]\d\d(:?\d\d)?)?$/i;
 const FILLER_WORD_PATTERN = /^[a-z]+day\b|(?<=\d)(st|nd|rd|th|er)\b|\bde\b/gi;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+const COMPACT_NAMED_DATE_PATTERN = /^(\d\d?)([a-z]{3})(\d+)$/i;
+// date-fns accepts an initial as a month name, but J is one of three months.
+const SINGLE_LETTER_PATTERN = /(^| )[a-z]( |$)/i;
 const NUMERIC_DATE_PATTERN = /^(\d{1,2}) (\d{1,2}) (\d{2}|\d{4})$/;
 
 // date-fns reads a two-digit year as at most this many years after the reference year.
@@ -36,6 +39,7 @@ function normalizeDateText(text) {
     .replace(TIME_PATTERN, '')
     .replace(FILLER_WORD_PATTERN, '')
     .replace(COMPACT_DATE_PATTERN, '$1 $2 $3')
+    .replace(COMPACT_NAMED_DATE_PATTERN, '$1 $2 $3')
     .replace(/[-–/.,\s]+/g, ' ')
     .trim();
 }
@@ -86,7 +90,7 @@ function createCachedParser(match, expectedForm) {
   return text => {
     const dateText = normalizeDateText(text);
     if (!dateByText.has(dateText)) {
-      dateByText.set(dateText, /^\d+$/.test(dateText) ? null : match(dateText));
+      dateByText.set(dateText, SINGLE_LETTER_PATTERN.test(dateText) ? null : match(dateText));
     }
     const date = dateByText.get(dateText);
     if (date) {

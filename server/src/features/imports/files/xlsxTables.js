@@ -1,9 +1,10 @@
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { CommandError } from '../../../cli/runCommand.js';
 import { assertSizeLimit, MAX_UNPACKED_XLSX_MEGABYTES } from './sizeLimits.js';
 
 const EXCEL_PRECISION = 15;
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*\bt=)"e"/g;
 
 /** Sums the sizes in the archive's directory, without inflating any entry. */
 async function getUnpackedByteCount(buffer) {
@@ -15,6 +16,19 @@ async function getUnpackedByteCount(buffer) {
     },
   });
   return byteCount;
+}
+
+/**
+ * read-excel-file reads a formula error such as #N/A as an empty cell, which would clear a stored
+ * value. Retyping those cells as text gives them the row error that they get in a CSV file.
+ */
+async function readSheets(buffer) {
+  const entries = unzipSync(buffer);
+  for (const name of Object.keys(entries).filter(key => key.startsWith('xl/worksheets/'))) {
+    const xml = Buffer.from(entries[name]).toString();
+    entries[name] = Buffer.from(xml.replace(ERROR_CELL_PATTERN, '$1"str"'));
+  }
+  return readExcelFile(Buffer.from(zipSync(entries, { level: 0 })));
 }
 
 /** Returns `number` as Excel shows it: without binary rounding error, or with an exponent. */
@@ -41,7 +55,7 @@ function throwUnreadableError(error) {
 export async function readXlsxTables(buffer) {
   const unpackedByteCount = await getUnpackedByteCount(buffer).catch(throwUnreadableError);
   assertSizeLimit('unpacked XLSX file', unpackedByteCount, MAX_UNPACKED_XLSX_MEGABYTES);
-  const sheets = await readExcelFile(buffer).catch(throwUnreadableError);
+  const sheets = await readSheets(buffer).catch(throwUnreadableError);
   return sheets.map(({ sheet, data: rows }) => ({
     sheetName: sheet,
     getLeadingRows: rowCount => rows.slice(0, rowCount).map(row => row.map(formatCell)),

@@ -3,6 +3,7 @@ import { addressSchema, getDefaultFirstPctMonth } from '../../../../contract/aff
 import { AFFILIATE_TYPES } from '../../../../contract/enums.js';
 import { nameSchema } from '../../../../contract/fields.js';
 import { affiliates, affiliateTypeEnum } from '../../../db/schema/index.js';
+import { lockAffiliates } from '../../affiliates/affiliateWrites.service.js';
 import { createLineParser, createSchemaParser } from '../cells/values.js';
 import { recordAffiliateChange } from './affiliateChanges.js';
 import { createAlteredNumberCheck, createRepeatedKeyCheck } from './checks.js';
@@ -66,8 +67,7 @@ function createPlan(fileColumnNames, currentDate) {
 }
 
 async function prepareTables({ db }) {
-  // An admin's edit between the comparison and the write would be lost. Reads are not blocked.
-  await db.execute(sql`lock table affiliates in exclusive mode`);
+  await lockAffiliates({ db });
   // A local needs the id of a council that the same file creates.
   await db.execute(sql`alter table import_rows add column new_id uuid default gen_random_uuid()`);
 }
