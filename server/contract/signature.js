@@ -28,9 +28,9 @@ function parseCommandPoints(commandText) {
   return points.every(({ x, y }) => x <= SIGNATURE_WIDTH && y <= SIGNATURE_HEIGHT) ? points : null;
 }
 
-/** Returns one array of points for each stroke in `path`, or null if `path` is malformed. */
+/** Returns the points of each stroke in `path`, or null if `path` is malformed or too long. */
 function parseStrokes(path) {
-  if (!path.startsWith('M')) {
+  if (path.length > MAX_SIGNATURE_LENGTH || !path.startsWith('M')) {
     return null;
   }
   const strokes = [];
