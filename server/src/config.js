@@ -58,12 +58,22 @@ export function loadEnvironment() {
 }
 
 /** Throws a CommandError that names each invalid setting. Values may be secret, so it omits them. */
-export function parseConfig(environment) {
-  const { success, output, issues } = v.safeParse(environmentSchema, environment);
+function parseSettings(schema, environment) {
+  const { success, output, issues } = v.safeParse(schema, environment);
   if (!success) {
     const reasons = issues.map(issue => `${v.getDotPath(issue)} ${issue.message}`);
     throw new CommandError(`Invalid configuration: ${reasons.join('; ')}`);
   }
+  return output;
+}
+
+/** For a command that needs no other setting. */
+export function parseDatabaseUrl(environment) {
+  return parseSettings(v.pick(environmentSchema, ['DATABASE_URL']), environment).DATABASE_URL;
+}
+
+export function parseConfig(environment) {
+  const output = parseSettings(environmentSchema, environment);
   return {
     databaseUrl: output.DATABASE_URL,
     publicUrl: output.PUBLIC_URL.replace(/\/$/, ''),

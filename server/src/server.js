@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { CommandError } from './cli/runCommand.js';
-import { openDatabase } from './db/database.js';
+import { openDatabase, runWithAdvisoryLock } from './db/database.js';
 import { assertDatabaseMigrated } from './db/migrations.js';
 import { startJobQueue, startWorkers } from './jobs/jobQueue.js';
 
@@ -35,7 +35,10 @@ async function stopHttpServer(httpServer) {
 export async function startServer({ config, logger, mailTransport }) {
   await assertDatabaseMigrated(config.databaseUrl);
   const db = openDatabase(config.databaseUrl, logger);
-  const jobQueue = await startJobQueue({ db, logger });
+  // Two processes that create the same pg-boss queue at once would deadlock.
+  const jobQueue = await runWithAdvisoryLock(config.databaseUrl, 'job-queue-setup', () =>
+    startJobQueue({ db, logger }),
+  );
   const httpServer = await startHttpServer(createApp({ db, jobQueue, config, logger }), config);
   await startWorkers({ db, jobQueue, config, logger, mailTransport });
 
@@ -46,7 +49,7 @@ export async function startServer({ config, logger, mailTransport }) {
     logger.info({ signal }, 'Shutting down');
     await stopHttpServer(httpServer);
     await jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
-    await db.$client.end();
+    // Exiting rolls back the transaction of a blocked request. Ending the pool would wait for it.
     process.exit(0);
   }
   process.on('SIGINT', stopServer);

@@ -1,9 +1,9 @@
 // npm run db:migrate
-import { loadEnvironment, parseConfig } from '../config.js';
+import { loadEnvironment, parseDatabaseUrl } from '../config.js';
 import { migrateDatabase } from '../db/migrations.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand(async () => {
-  await migrateDatabase(parseConfig(loadEnvironment()).databaseUrl);
+  await migrateDatabase(parseDatabaseUrl(loadEnvironment()));
   console.log('The database is up to date.');
 });

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { CommandError } from '../cli/runCommand.js';
@@ -30,6 +31,8 @@ export async function runWithConnection(databaseUrl, callback) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
+  // A lost connection also rejects the running or next query, which reports it to the caller.
+  client.on('error', () => {});
   try {
     await client.connect().catch(error => {
       const reason = error.message || error.code;
@@ -39,4 +42,12 @@ export async function runWithConnection(databaseUrl, callback) {
   } finally {
     await client.end();
   }
+}
+
+/** Like `runWithConnection`, while that connection holds the advisory lock named `lockName`. */
+export function runWithAdvisoryLock(databaseUrl, lockName, callback) {
+  return runWithConnection(databaseUrl, async db => {
+    await db.execute(sql`select pg_advisory_lock(hashtextextended(${lockName}, 0))`);
+    return callback(db);
+  });
 }

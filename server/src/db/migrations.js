@@ -3,18 +3,15 @@ import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { CommandError } from '../cli/runCommand.js';
-import { runWithConnection } from './database.js';
+import { runWithAdvisoryLock, runWithConnection } from './database.js';
 
 const migrationConfig = {
   migrationsFolder: fileURLToPath(new URL('../../migrations', import.meta.url)),
 };
 
 export function migrateDatabase(databaseUrl) {
-  return runWithConnection(databaseUrl, async db => {
-    // Concurrent migrators would apply the same migration. Disconnecting releases the lock.
-    await db.execute(sql`select pg_advisory_lock(hashtextextended('migrations', 0))`);
-    await migrate(db, migrationConfig);
-  });
+  // Concurrent migrators would apply the same migration.
+  return runWithAdvisoryLock(databaseUrl, 'migrations', db => migrate(db, migrationConfig));
 }
 
 async function countAppliedMigrations(db) {

@@ -28,5 +28,8 @@ export function handleError(error, req, res, next) {
     res.destroy();
     return;
   }
+  if (apiError.retryAfterSeconds) {
+    res.set('Retry-After', String(apiError.retryAfterSeconds));
+  }
   res.status(apiError.status).type('json').json(apiError);
 }

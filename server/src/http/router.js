@@ -5,6 +5,8 @@ import { parseInput } from '../../contract/validation.js';
 import { createContext } from '../context.js';
 import { authenticateAccessToken } from '../features/auth/sessions.service.js';
 
+/** @typedef {import('express').RequestHandler} RequestHandler */
+
 /**
  * @typedef {object} Route
  * @property {'get' | 'post' | 'put' | 'delete'} method
@@ -18,7 +20,7 @@ import { authenticateAccessToken } from '../features/auth/sessions.service.js';
  * @property {boolean} [defersBodyValidation] The service validates `req.body` itself.
  * @property {Record<number, object | string | null>} responses By status: a valibot schema for
  *   JSON, a media type for other content, or null for no content. Error responses are implied.
- * @property {import('express').RequestHandler} handler Receives `req.context` and `req.input`.
+ * @property {RequestHandler | RequestHandler[]} handler Receives `req.context` and `req.input`.
  */
 
 function createAuthorizationMiddleware({ permission }, dependencies) {
