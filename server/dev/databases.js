@@ -46,13 +46,18 @@ export async function createTemporaryDatabase(templateUrl) {
   return databaseUrl;
 }
 
-export async function dropDatabase(databaseUrl) {
-  const databaseName = getDatabaseName(databaseUrl);
-  // `with (force)` fails for a role that may not signal an autovacuum worker; a plain drop can.
+/** Terminates the current role's connections to one database. */
+export async function terminateConnections(databaseUrl) {
   await executeOnServer(
     databaseUrl,
     sql`select pg_terminate_backend(pid) from pg_stat_activity
-        where datname = ${databaseName} and usename = current_user`,
+        where datname = ${getDatabaseName(databaseUrl)} and usename = current_user`,
   );
-  await executeOnServer(databaseUrl, sql`drop database if exists ${sql.identifier(databaseName)}`);
+}
+
+export async function dropDatabase(databaseUrl) {
+  // `with (force)` fails for a role that may not signal an autovacuum worker; a plain drop can.
+  await terminateConnections(databaseUrl);
+  const name = sql.identifier(getDatabaseName(databaseUrl));
+  await executeOnServer(databaseUrl, sql`drop database if exists ${name}`);
 }

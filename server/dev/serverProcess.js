@@ -3,23 +3,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import { SMTPServer } from 'smtp-server';
 import { loadDevEnvironment } from './environment.js';
+import { startSmtpServer } from './smtpServer.js';
 
 const ENTRY_POINT_PATH = fileURLToPath(new URL('../src/main.js', import.meta.url));
 const LOOPBACK_HOST = '127.0.0.1';
-
-/** Starts an SMTP server that accepts and discards every message. */
-async function startDiscardingSmtpServer() {
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-  });
-  // A killed child process resets its connection, which is emitted as an error.
-  smtpServer.on('error', () => {});
-  await once(smtpServer.listen(0, LOOPBACK_HOST), 'listening');
-  return smtpServer;
-}
 
 /** Appends the output of `childProcess` to `logLines`. Resolves to its port once it listens. */
 function waitForPort(childProcess, logLines) {
@@ -40,11 +28,11 @@ function waitForPort(childProcess, logLines) {
 
 /**
  * Starts a server on the migrated database at `databaseUrl`. Unless `environment` overrides them,
- * it listens on a free loopback port and its mail is discarded, whatever `.env` sets.
+ * it listens on a free loopback port and mails to its own SMTP server, whatever `.env` sets.
  * `stop()` sends SIGTERM, and resolves once the process has exited.
  */
 export async function startServerProcess({ databaseUrl, environment }) {
-  const smtpServer = await startDiscardingSmtpServer();
+  const smtpServer = await startSmtpServer();
   const childProcess = spawn(process.execPath, [ENTRY_POINT_PATH], {
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
@@ -52,11 +40,11 @@ export async function startServerProcess({ databaseUrl, environment }) {
       DATABASE_URL: databaseUrl,
       HOST: LOOPBACK_HOST,
       PORT: '0',
-      SMTP_URL: `smtp://${LOOPBACK_HOST}:${smtpServer.server.address().port}`,
+      SMTP_URL: smtpServer.url,
       ...environment,
     },
   });
-  const exitPromise = once(childProcess, 'close').finally(() => smtpServer.close());
+  const exitPromise = once(childProcess, 'close').finally(() => smtpServer.stop());
   const logLines = [];
   const port = await waitForPort(childProcess, logLines);
 

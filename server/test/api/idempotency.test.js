@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { auditEvents, pctReports, users } from '../../src/db/schema/index.js';
+import { auditEvents, pctLines, pctReports, users } from '../../src/db/schema/index.js';
 import { signInUser } from '../support/apiClient.js';
 import { createAffiliate, createRates } from '../support/factories.js';
+import { runWithTableLock, waitForBlockedQueries } from '../support/locks.js';
 import { buildOfficerUpdate, buildPctReport } from '../support/requestBodies.js';
 import {
   clients,
@@ -144,6 +145,21 @@ describe('a replay', () => {
     await clients.admin.post(`/review/${report.id}/return`, { comment: 'Recount' });
 
     expect((await postReport()).body.status).toBe('returned');
+  });
+
+  test('returns the total and the lines of one version during an edit', async () => {
+    await postReport();
+    let responsePromise;
+
+    await runWithTableLock(pctLines, async db => {
+      await db.update(pctReports).set({ totalCents: 0 });
+      await db.update(pctLines).set({ memberCount: 0, lineTotalCents: 0 });
+      responsePromise = postReport();
+      await waitForBlockedQueries(1);
+    });
+
+    const { body: report } = await responsePromise;
+    expect([report.totalCents, report.lines[0].lineTotalCents]).toEqual([0, 0]);
   });
 
   test('does not recreate a deleted draft', async () => {
