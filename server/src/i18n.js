@@ -4,7 +4,7 @@ import path from 'node:path';
 import i18next from 'i18next';
 import { LANGUAGES } from '../contract/enums.js';
 
-function readNamespaces(language) {
+export function readNamespaces(language) {
   const directory = path.join(import.meta.dirname, 'locales', language);
   return Object.fromEntries(
     readdirSync(directory).map(fileName => [

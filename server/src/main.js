@@ -8,5 +8,9 @@ import { startServer } from './server.js';
 await runCommand(async () => {
   const config = parseConfig(loadEnvironment());
   const mailTransport = createMailTransport(config.smtpUrl);
-  await startServer({ config, logger: createLogger(), mailTransport });
+  const logger = createLogger();
+  // pg-boss does not await the query that records a job's result. If that query loses its
+  // connection, the rejection would end the process; the job itself expires and is retried.
+  process.on('unhandledRejection', error => logger.error({ error }, 'Unhandled rejection'));
+  await startServer({ config, logger, mailTransport });
 });
