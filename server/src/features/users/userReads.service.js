@@ -5,8 +5,11 @@ import { fetchPage } from '../../db/paging.js';
 import { users } from '../../db/schema/index.js';
 import { getProfile, selectProfiles } from './profiles.service.js';
 
+// The ICU collation orders and lowercases letters the same way in every database locale.
+const unicodeCollation = sql`collate "und-x-icu"`;
+
 function normalizeText(expression) {
-  return sql`lower(${expression})`;
+  return sql`lower(unaccent(${expression}) ${unicodeCollation})`;
 }
 
 /** Unlike LIKE, strpos gives no character of `text` a special meaning. */
@@ -22,7 +25,7 @@ export function listUsers({ db, actor }, { q, affiliateId, page }) {
         q ? or(containsText(users.fullName, q), containsText(users.email, q)) : undefined,
       ),
     )
-    .orderBy(normalizeText(users.fullName), users.id);
+    .orderBy(sql`${users.fullName} ${unicodeCollation}`, users.id);
   return fetchPage(query, page);
 }
 
