@@ -44,7 +44,10 @@ body {
   color: var(--on-surface);
   font:
     0.9375rem/1.4 Inter,
-    system-ui,
+    -apple-system,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -100,7 +103,7 @@ input,
 button {
   width: 100%;
   min-height: 48px;
-  padding: 0 14px;
+  padding: 10px 14px;
   border-radius: 10px;
   font: inherit;
   /* Safari on iOS zooms into a field whose text is smaller. */
