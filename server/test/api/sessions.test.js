@@ -1,19 +1,13 @@
-import { eq, sql } from 'drizzle-orm';
-import { describe, expect, test, vi } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
 import { sessions, users } from '../../src/db/schema/index.js';
 import { runInTransaction } from '../../src/db/transactions.js';
 import { logIn, PASSWORD, refreshSession } from '../support/accountRequests.js';
 import { anonymousClient, createApiClient, createClientWithToken } from '../support/apiClient.js';
 import { advanceClock } from '../support/clock.js';
 import { createUser } from '../support/factories.js';
+import { waitForBlockedQueries } from '../support/locks.js';
 import { testServer } from '../support/testServer.js';
-
-async function hasBlockedQuery() {
-  const { rowCount } = await testServer.db.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount > 0;
-}
 
 describe('POST /auth/login', () => {
   test('ignores case and surrounding spaces in the address', async () => {
@@ -62,7 +56,7 @@ describe('POST /auth/login', () => {
     await runInTransaction(testServer, async ({ db }) => {
       await db.update(users).set({ passwordHash: 'replaced' }).where(eq(users.id, user.id));
       loginPromise = logIn(user.email, PASSWORD);
-      await vi.waitUntil(hasBlockedQuery, { timeout: 30_000 });
+      await waitForBlockedQueries(1);
     });
 
     expect((await loginPromise).status).toBe(401);
