@@ -1,0 +1,15 @@
+// The message under an invalid field.
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AppText } from '../ui';
+
+export const FieldError = ({ message }) => {
+  useAnnouncement(message);
+  if (!message) {
+    return null;
+  }
+  return (
+    <AppText variant="secondary" color="error" role="alert">
+      {message}
+    </AppText>
+  );
+};

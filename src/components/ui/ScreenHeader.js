@@ -1,0 +1,50 @@
+// The white bar at the top of a screen. `accessory` (search, filters) goes under the title.
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+export const ScreenHeader = ({ title, left, right, accessory }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.header,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {title ? (
+        <View style={styles.bar}>
+          <View style={styles.left}>{left}</View>
+          <AppText variant="title" role="heading" align="center" style={styles.title}>
+            {title}
+          </AppText>
+          <View style={styles.right}>{right}</View>
+        </View>
+      ) : (
+        <View style={styles.bar}>{left}</View>
+      )}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+};
+
+const useStyles = createStyleHook(colors => ({
+  header: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.xs,
+  },
+  left: { flex: 1, alignItems: 'flex-start' },
+  title: { maxWidth: '50%', paddingVertical: spacing.xs },
+  right: { flex: 1, alignItems: 'flex-end' },
+  accessory: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,34 @@
+// Content under a small heading. `action` ({ label, onPress }) appears beside the heading.
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { TextButton } from './TextButton';
+
+export const Section = ({ title, action, style, children, ...viewProps }) => (
+  <View style={[Boolean(title) && styles.titledSection, style]} {...viewProps}>
+    {Boolean(title) && (
+      <View style={styles.header}>
+        <AppText variant="label" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {action && <TextButton variant="label" style={styles.action} {...action} />}
+      </View>
+    )}
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  // The header is as tall as a touch target, so it overlaps the space above and below it.
+  titledSection: { marginTop: -spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flex: 1 },
+  action: { maxWidth: '55%' },
+});

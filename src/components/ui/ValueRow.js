@@ -1,0 +1,46 @@
+// A label and its value. With `onPress`, the value is a link.
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export const ValueRow = ({ label, value, onPress }) => {
+  const content = (
+    <>
+      <AppText color="onSurfaceVariant">{label}</AppText>
+      <AppText
+        variant="bodyMedium"
+        color={onPress ? 'link' : 'onSurface'}
+        selectable={!onPress}
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    rowGap: 2,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  value: { flexShrink: 1, maxWidth: '100%' },
+});
