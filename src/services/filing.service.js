@@ -1,0 +1,7 @@
+export function createFilingService({ fetchBody }) {
+  return {
+    /** @returns {Promise<import('./apiTypes').RosterCountList>} */
+    getRosterCounts: affiliateId =>
+      fetchBody({ url: '/pct-roster-counts', params: { affiliateId } }),
+  };
+}

@@ -1,0 +1,74 @@
+// The app's one axios instance. Every failure becomes a RequestError.
+import axios from 'axios';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** `code` is the server's error code, or `offline`, `timeout` or `unexpected`. */
+export class RequestError extends Error {
+  constructor({ code = 'unexpected', status, message, fieldErrors, existingId }) {
+    super(`Request failed with code=${code}, status=${status}`);
+    this.name = 'RequestError';
+    this.code = code;
+    this.status = status;
+    this.serverMessage = message;
+    this.fieldErrors = fieldErrors;
+    this.existingId = existingId;
+  }
+}
+
+export function isConnectionError(error) {
+  return error?.code === 'offline' || error?.code === 'timeout';
+}
+
+// The app requests no HTML, so a successful HTML response is a Wi-Fi sign-in page.
+function isCaptivePortalResponse({ status, headers }) {
+  return status < 300 && String(headers['content-type']).includes('text/html');
+}
+
+/** Each request updates `isServerReachable` in `connectivityStore`. */
+export function createHttpClient({ baseUrl, connectivityStore }) {
+  const axiosInstance = axios.create({ baseURL: baseUrl, validateStatus: null });
+
+  // The `timeout` option of axios may never fire on Android.
+  async function sendWithTimeout({ signal, ...config }) {
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    const timeoutId = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    signal?.addEventListener('abort', abortRequest);
+    try {
+      return await axiosInstance.request({ ...config, signal: controller.signal });
+    } catch (error) {
+      if (signal?.aborted) {
+        throw error;
+      }
+      connectivityStore.updateState({ isServerReachable: false });
+      throw new RequestError({ code: controller.signal.aborted ? 'timeout' : 'offline' });
+    } finally {
+      clearTimeout(timeoutId);
+      signal?.removeEventListener('abort', abortRequest);
+    }
+  }
+
+  /** Takes an axios request config and resolves to the response if its status is below 400. */
+  async function sendRequest(config) {
+    if (!connectivityStore.getState().isConnected) {
+      throw new RequestError({ code: 'offline' });
+    }
+    const response = await sendWithTimeout(config);
+    const isServerReachable = !isCaptivePortalResponse(response);
+    connectivityStore.updateState({ isServerReachable });
+    if (!isServerReachable) {
+      throw new RequestError({ code: 'offline' });
+    }
+    if (response.status >= 400) {
+      throw new RequestError({ ...readErrorBody(response.data), status: response.status });
+    }
+    return response;
+  }
+
+  return { sendRequest };
+}
+
+function readErrorBody(data) {
+  return typeof data?.code === 'string' ? data : {};
+}
