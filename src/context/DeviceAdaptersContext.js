@@ -29,7 +29,6 @@ import { createContext, useContext } from 'react';
  * @property {string} title
  * @property {string} value
  * @property {string} [minimumDate]
- * @property {string} [maximumDate]
  * @property {(date: string) => void} onConfirm
  * @property {() => void} onDismiss
  *

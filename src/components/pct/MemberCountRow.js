@@ -1,0 +1,63 @@
+// One category of the PCT form: its rate, its count input and its line total.
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { buildPctLine, findLineTotalCents } from '../../services/pctReportForm';
+import { spacing } from '../../theme/tokens';
+import { FieldError, TextControl, useFormField } from '../forms';
+import { AppText } from '../ui';
+
+export const MemberCountRow = ({ category, nextCategory, month, rates }) => {
+  const { t } = useTranslation('pct');
+  const { formatMoney } = useFormatters();
+  const field = useFormField(`memberCounts.${category}`);
+  const line = buildPctLine({ category, memberCountText: field.value, month, rates });
+  const lineTotalCents = findLineTotalCents(line);
+
+  return (
+    <View ref={field.containerRef} collapsable={false} style={styles.container}>
+      <View style={styles.row}>
+        <View style={styles.category}>
+          <AppText variant="bodyMedium">{t(`common:categories.${category}`)}</AppText>
+          <AppText variant="secondary">
+            {line.rateCents === null
+              ? t('noRate')
+              : t('rateEach', { amount: formatMoney(line.rateCents) })}
+          </AppText>
+        </View>
+        <View style={styles.figures}>
+          <TextControl
+            field={field}
+            type="integer"
+            label={t(`countLabel.${category}`)}
+            placeholder="0"
+            selectTextOnFocus
+            nextFieldName={nextCategory && `memberCounts.${nextCategory}`}
+            style={styles.countBox}
+            inputStyle={styles.countInput}
+          />
+          <AppText variant="bodyMedium" align="right" isTabular style={styles.total}>
+            {lineTotalCents === null ? '—' : formatMoney(lineTotalCents)}
+          </AppText>
+        </View>
+      </View>
+      <FieldError message={field.errorMessage} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 7 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  category: { flexGrow: 1, minWidth: 112 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  countBox: { width: 84 },
+  countInput: { textAlign: 'right' },
+  total: { minWidth: 96 },
+});

@@ -1,0 +1,1 @@
+export const SharePdfButton = () => null;

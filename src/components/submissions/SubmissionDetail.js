@@ -1,0 +1,90 @@
+// One report or update, with its signature, history and the actions that its status allows.
+// `summary` is the list's copy, which is shown while the full record loads or cannot be loaded.
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { canReturn, isEditable, isFiled } from '../../../server/contract/submissions';
+import { usePermission } from '../../context/SessionContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useSubmission } from '../../hooks/useSubmissions';
+import { spacing } from '../../theme/tokens';
+import { joinTexts } from '../../utils/joinTexts';
+import { OfficerUpdateContent } from '../officerUpdates/OfficerUpdateContent';
+import { PctReportContent } from '../pct/PctReportContent';
+import { QueryView } from '../query/QueryView';
+import { RetryAlert } from '../query/RetryAlert';
+import { ReviewFooter } from '../review/ReviewFooter';
+import { SignatureCard } from '../signature/SignatureCard';
+import { ScrollContent, Section, SkeletonRows, useIsWideDetailPane } from '../ui';
+import { EditFooter } from './EditFooter';
+import { SharePdfButton } from './SharePdfButton';
+import { SubmissionHistory } from './SubmissionHistory';
+
+const CONTENT_BY_KIND = { pct_report: PctReportContent, officer_update: OfficerUpdateContent };
+
+const SignatureAndHistory = ({ submission }) => {
+  const { t } = useTranslation('submissions');
+  const { formatTimestamp } = useFormatters();
+  const isWide = useIsWideDetailPane();
+  const { signatureSvg, signerName, signedAt, auditEvents } = submission;
+  return (
+    <View style={[styles.sections, isWide && styles.sideBySide]}>
+      {signatureSvg && (
+        <Section title={t('signature.title')} style={isWide && styles.column}>
+          <SignatureCard
+            path={signatureSvg}
+            caption={joinTexts(signerName, formatTimestamp(signedAt))}
+          />
+        </Section>
+      )}
+      <SubmissionHistory auditEvents={auditEvents} style={isWide && styles.column} />
+    </View>
+  );
+};
+
+/** `onClose` is called after the record is accepted, returned or deleted. */
+export const SubmissionDetail = ({ kind, id, summary, isReadOnly = false, onClose }) => {
+  const { t } = useTranslation('submissions');
+  const isReviewer = usePermission('submissions.review');
+  const query = useSubmission(kind, id);
+  const refreshSubmission = useRefresh(query);
+  const { data: fullRecord, error, refetch } = query;
+  const Content = CONTENT_BY_KIND[kind];
+
+  const renderFooter = submission => {
+    if (isEditable(submission)) {
+      return <EditFooter submission={submission} onDeleted={onClose} />;
+    }
+    // A reviewer decides only after seeing the signature.
+    return (
+      isReviewer &&
+      fullRecord &&
+      canReturn(fullRecord) && <ReviewFooter submission={fullRecord} onDecided={onClose} />
+    );
+  };
+
+  return (
+    <QueryView query={{ data: fullRecord ?? summary, error, refetch }}>
+      {submission => (
+        <>
+          <ScrollContent onRefresh={refreshSubmission}>
+            <Content submission={submission} />
+            {fullRecord && <SignatureAndHistory submission={fullRecord} />}
+            {fullRecord && isFiled(fullRecord) && <SharePdfButton submission={fullRecord} />}
+            {!fullRecord && error && (
+              <RetryAlert title={t('history.unavailable')} error={error} onRetry={refetch} />
+            )}
+            {!fullRecord && !error && <SkeletonRows rowCount={2} />}
+          </ScrollContent>
+          {!isReadOnly && renderFooter(submission)}
+        </>
+      )}
+    </QueryView>
+  );
+};
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.lg },
+  sideBySide: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../theme/tokens';
+
+export function useIsWideLayout() {
+  return useWindowDimensions().width >= sizes.wideLayoutWidth;
+}

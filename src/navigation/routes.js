@@ -1,0 +1,30 @@
+export const ROUTES = {
+  signIn: 'SignIn',
+  forgotPassword: 'ForgotPassword',
+  home: 'Home',
+  drafts: 'Drafts',
+  draftStatus: 'DraftStatus',
+  pctReports: 'PctReports',
+  pctReportForm: 'PctReportForm',
+  officerUpdates: 'OfficerUpdates',
+  officerUpdateForm: 'OfficerUpdateForm',
+  submissionDetail: 'SubmissionDetail',
+  members: 'Members',
+  memberDetail: 'MemberDetail',
+  directory: 'Directory',
+  affiliateDetail: 'AffiliateDetail',
+  affiliateForm: 'AffiliateForm',
+  users: 'Users',
+  userDetail: 'UserDetail',
+  userForm: 'UserForm',
+  reviewQueue: 'ReviewQueue',
+  filingStatus: 'FilingStatus',
+  rates: 'Rates',
+  settings: 'Settings',
+  changePassword: 'ChangePassword',
+};
+
+export const FORM_ROUTE_BY_KIND = {
+  pct_report: ROUTES.pctReportForm,
+  officer_update: ROUTES.officerUpdateForm,
+};

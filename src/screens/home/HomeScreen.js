@@ -1,0 +1,53 @@
+// The hub: the next job, what needs attention or is waiting on this device, and the features.
+import { StyleSheet, View } from 'react-native';
+import { useQueryClient } from '@tanstack/react-query';
+import { AdminOverview } from '../../components/home/AdminOverview';
+import { AttentionSection } from '../../components/home/AttentionSection';
+import { BrandTitle } from '../../components/home/BrandTitle';
+import { DeviceDraftSections } from '../../components/home/DeviceDraftSections';
+import { DueReportCard } from '../../components/home/DueReportCard';
+import { FeatureTiles } from '../../components/home/FeatureTiles';
+import { Greeting } from '../../components/home/Greeting';
+import { ScreenContainer, ScrollContent } from '../../components/ui';
+import { usePermission } from '../../context/SessionContext';
+import { useAttentionItems } from '../../hooks/useAttentionItems';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useRefocusEffect } from '../../hooks/useRefocusEffect';
+import { sizes, spacing } from '../../theme/tokens';
+
+export const HomeScreen = () => {
+  const queryClient = useQueryClient();
+  const isWideLayout = useIsWideLayout();
+  const isReviewer = usePermission('submissions.review');
+  const attentionItems = useAttentionItems();
+
+  // Home is the bottom of the stack, so the active queries are its own.
+  const refreshHome = () => queryClient.refetchQueries({ type: 'active' });
+  useRefocusEffect(refreshHome);
+
+  return (
+    <ScreenContainer headerLeft={<BrandTitle />}>
+      <ScrollContent onRefresh={refreshHome} style={isWideLayout && styles.widePage}>
+        <Greeting />
+        <View style={[styles.columns, isWideLayout && styles.wideColumns]}>
+          <View style={isWideLayout ? styles.wideColumn : styles.stackedColumn}>
+            <DeviceDraftSections />
+            {isReviewer ? <AdminOverview /> : <DueReportCard />}
+            <AttentionSection submissions={attentionItems} />
+          </View>
+          <View style={isWideLayout && styles.wideColumn}>
+            <FeatureTiles attentionItems={attentionItems} />
+          </View>
+        </View>
+      </ScrollContent>
+    </ScreenContainer>
+  );
+};
+
+const styles = StyleSheet.create({
+  widePage: { maxWidth: sizes.maxPageWidth, padding: spacing.xl },
+  columns: { gap: spacing.lg },
+  wideColumns: { flexDirection: 'row', gap: spacing.xl },
+  stackedColumn: { gap: spacing.lg },
+  wideColumn: { flex: 1, gap: spacing.lg },
+});
