@@ -46,6 +46,11 @@ module.exports = {
     },
     { files: ['*.config.js', '*.test.js', '{bench,dev,e2e,test}/**/*.js'], env: { node: true } },
     { files: ['{bench,e2e,dev/preview}/**/*.js'], env: { browser: true } },
+    // Playwright reads a fixture's dependencies from its first parameter, even if it has none.
+    {
+      files: ['e2e/**/*.js'],
+      rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+    },
     { files: ['test/**/*.js'], env: { jest: true } },
   ],
 };

@@ -1,6 +1,7 @@
 // Runs before each app test file, on both platforms.
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
+import { PHONE_SIZE, resizeWindow } from './support/interactions';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -12,6 +13,7 @@ configure({ asyncUtilTimeout: 15_000 });
 let consoleMessages;
 
 beforeEach(() => {
+  resizeWindow(PHONE_SIZE);
   consoleMessages = [];
   const recordMessage = (...args) => consoleMessages.push(format(...args));
   jest.spyOn(console, 'error').mockImplementation(recordMessage);
