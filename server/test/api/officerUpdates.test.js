@@ -64,6 +64,15 @@ describe('POST /officer-updates', () => {
     expect(response.body.fieldErrors).toEqual({ positionId: 'position_required' });
   });
 
+  test('marks a removal whose personName is not the outgoing officer', async () => {
+    const response = await clients.officer.post(
+      '/officer-updates',
+      buildOfficerUpdate({ changeType: 'remove', positionId: position.id, personName: 'Lee Park' }),
+    );
+
+    expect(response.body.fieldErrors).toEqual({ personName: 'invalid' });
+  });
+
   test('marks an effectiveDate before the position’s startDate', async () => {
     const response = await clients.officer.post(
       '/officer-updates',
