@@ -1,5 +1,6 @@
 // Form fields. Each reads its value from the surrounding react-hook-form FormProvider.
 export { DateField } from './DateField';
+export { DiscardChangesGuard } from './DiscardChangesGuard';
 export { FieldContainer } from './FieldContainer';
 export { FieldError } from './FieldError';
 export { MonthField } from './MonthField';
