@@ -1,3 +1,6 @@
+// In UTC, code that confuses a local date with a UTC date would pass.
+process.env.TZ ??= 'Pacific/Honolulu';
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'react-native-paper';
 import { hasPermission } from '../../server/contract/permissions';
 import { useProfile } from '../context/SessionContext';
+import { navigationRef } from './navigationRef';
 import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -27,7 +28,7 @@ export const RootNavigator = () => {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {listScreens(profile).map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
