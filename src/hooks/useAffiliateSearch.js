@@ -1,11 +1,16 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { searchAffiliates } from '../services/directorySearch';
 
-/** Returns the `affiliates` that match `searchText`, in natural number order. */
-export function useAffiliateSearch(affiliates, searchText) {
+/**
+ * Searches `directory`, which is undefined until it is downloaded. `type` limits the result.
+ * @returns {import('../services/directorySearch').AffiliateMatch[]}
+ */
+export function useAffiliateSearch(directory, searchText, type) {
+  const { t } = useTranslation('directory');
   return useMemo(() => {
-    const query = searchText.trim().toLowerCase();
-    return affiliates
-      .filter(({ number, name }) => `${number} ${name}`.toLowerCase().includes(query))
-      .sort((a, b) => parseInt(a.number, 10) - parseInt(b.number, 10));
-  }, [affiliates, searchText]);
+    const keywordsByType = t('typeKeywords', { returnObjects: true });
+    const matches = searchAffiliates(directory?.items ?? [], searchText, keywordsByType);
+    return type ? matches.filter(({ affiliate }) => affiliate.type === type) : matches;
+  }, [directory, searchText, t, type]);
 }

@@ -1,4 +1,4 @@
-// The `affiliateId` field of an administrator's form.
+// A form field whose value is an affiliate's id. See AffiliateSheet for `type` and `clearLabel`.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAffiliateSummary } from '../../hooks/useDirectory';
@@ -7,11 +7,19 @@ import { joinTexts } from '../../utils/joinTexts';
 import { FieldContainer, PickerControl, useFormField } from '../forms';
 import { AffiliateSheet } from './AffiliateSheet';
 
-export const AffiliateField = ({ isReadOnly = false, onValueChange }) => {
+export const AffiliateField = ({
+  name = 'affiliateId',
+  label,
+  type,
+  clearLabel,
+  isReadOnly = false,
+  onValueChange,
+}) => {
   const { t } = useTranslation();
-  const field = useFormField('affiliateId');
+  const field = useFormField(name);
   const affiliate = useAffiliateSummary(field.value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const fieldLabel = label ?? t('affiliate');
 
   const selectAffiliate = affiliateId => {
     if (affiliateId !== field.value) {
@@ -21,16 +29,20 @@ export const AffiliateField = ({ isReadOnly = false, onValueChange }) => {
   };
 
   return (
-    <FieldContainer field={field} label={t('affiliate')}>
+    <FieldContainer field={field} label={fieldLabel}>
       <PickerControl
         field={field}
-        label={t('affiliate')}
+        label={fieldLabel}
         valueText={affiliate && joinTexts(getAffiliateLabel(t, affiliate), affiliate.name)}
+        placeholder={clearLabel}
         isReadOnly={isReadOnly}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <AffiliateSheet
+          title={fieldLabel}
+          type={type}
+          clearLabel={clearLabel}
           value={field.value}
           onChange={selectAffiliate}
           onClose={() => setIsSheetOpen(false)}

@@ -1,26 +1,29 @@
-// Picks an affiliate from the cached directory. `clearLabel` adds an option whose value is null.
+// Picks an affiliate, of `type` if given, from the cached directory.
+// `clearLabel` adds an option whose value is null.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAffiliateSearch } from '../../hooks/useAffiliateSearch';
 import { useDirectory } from '../../hooks/useDirectory';
 import { getAffiliateLabel } from '../../utils/affiliateText';
-import { QueryView } from '../query/QueryView';
+import { joinTexts } from '../../utils/joinTexts';
 import { OptionSheet, SearchBar, Skeleton } from '../ui';
+import { DirectoryQueryView } from './DirectoryQueryView';
 
-const NO_AFFILIATES = [];
-
-export const AffiliateSheet = ({ clearLabel, ...sheetProps }) => {
+export const AffiliateSheet = ({ type, clearLabel, ...sheetProps }) => {
   const { t } = useTranslation();
   const directoryQuery = useDirectory();
   const [searchText, setSearchText] = useState('');
-  const affiliates = useAffiliateSearch(directoryQuery.data?.items ?? NO_AFFILIATES, searchText);
+  const matches = useAffiliateSearch(directoryQuery.data, searchText, type);
 
-  const options = affiliates.map(affiliate => ({
+  const options = matches.map(({ affiliate, officer }) => ({
     value: affiliate.id,
-    label: getAffiliateLabel(t, affiliate),
-    description: affiliate.name,
+    // A getter translates only the rendered rows, not thousands of labels per keystroke.
+    get label() {
+      return getAffiliateLabel(t, affiliate);
+    },
+    description: joinTexts(affiliate.name, officer?.personName),
   }));
-  const hasClearOption = Boolean(clearLabel) && searchText === '' && options.length > 0;
+  const hasClearOption = clearLabel && searchText === '' && directoryQuery.data;
 
   return (
     <OptionSheet
@@ -31,7 +34,7 @@ export const AffiliateSheet = ({ clearLabel, ...sheetProps }) => {
       options={hasClearOption ? [{ value: null, label: clearLabel }, ...options] : options}
       emptyView={
         directoryQuery.data ? undefined : (
-          <QueryView query={directoryQuery} skeleton={<Skeleton />} />
+          <DirectoryQueryView query={directoryQuery} skeleton={<Skeleton />} />
         )
       }
       {...sheetProps}
