@@ -31,7 +31,7 @@ export function createApiClient({ httpClient, authService, tokens, onRefreshed, 
         onRejected(error.code);
       }
       // The caller's request got a 401, whatever the status of the refresh was.
-      throw new RequestError({ code: error.code, status: 401 });
+      throw new RequestError({ code: error.code, message: error.serverMessage, status: 401 });
     } finally {
       pendingRefresh = null;
     }
@@ -40,7 +40,10 @@ export function createApiClient({ httpClient, authService, tokens, onRefreshed, 
   async function sendWithToken(config, token) {
     assertOpen();
     const headers = { ...config.headers, Authorization: `Bearer ${token}` };
-    return httpClient.sendRequest({ ...config, headers });
+    const response = await httpClient.sendRequest({ ...config, headers });
+    // A late response must not open a share sheet or show a toast after the sign-out.
+    assertOpen();
+    return response;
   }
 
   /** Resolves to the axios response. Parallel requests with an expired token share one refresh. */

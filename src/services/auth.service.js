@@ -1,4 +1,5 @@
 // The requests that need no access token.
+import { RequestError } from './httpClient';
 
 export function createAuthService(httpClient) {
   async function postJson(url, data) {
@@ -6,15 +7,24 @@ export function createAuthService(httpClient) {
     return response.data;
   }
 
+  // A proxy can answer 200 with any body, which must not replace the stored session.
+  async function requestSession(url, data) {
+    const session = await postJson(url, data);
+    if (!session?.accessToken || !session.profile) {
+      throw new RequestError({ code: 'unexpected' });
+    }
+    return session;
+  }
+
   return {
     /**
      * @param {import('./apiTypes').LogInRequest} credentials
      * @returns {Promise<import('./apiTypes').Session>}
      */
-    createSession: credentials => postJson('/auth/login', credentials),
+    createSession: credentials => requestSession('/auth/login', credentials),
 
     /** @returns {Promise<import('./apiTypes').Session>} */
-    refreshSession: refreshToken => postJson('/auth/refresh', { refreshToken }),
+    refreshSession: refreshToken => requestSession('/auth/refresh', { refreshToken }),
 
     /** @param {import('./apiTypes').LogOutRequest['refreshToken']} refreshToken */
     revokeSession: refreshToken => postJson('/auth/logout', { refreshToken }),

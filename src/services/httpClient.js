@@ -2,6 +2,8 @@
 import axios from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+// Bad Gateway, Service Unavailable, Gateway Timeout and Network Authentication Required.
+const GATEWAY_STATUSES = [502, 503, 504, 511];
 
 /** `code` is the server's error code, or `offline`, `timeout` or `unexpected`. */
 export class RequestError extends Error {
@@ -23,6 +25,11 @@ export function isConnectionError(error) {
 // The app requests no HTML, so a successful HTML response is a Wi-Fi sign-in page.
 function isCaptivePortalResponse({ status, headers }) {
   return status < 300 && String(headers['content-type']).includes('text/html');
+}
+
+// A load balancer or proxy responds in place of a server that it cannot reach.
+function isGatewayResponse({ status, data }) {
+  return GATEWAY_STATUSES.includes(status) && !readErrorBody(data).code;
 }
 
 /** Each request updates `isServerReachable` in `connectivityStore`. */
@@ -55,7 +62,7 @@ export function createHttpClient({ baseUrl, connectivityStore }) {
       throw new RequestError({ code: 'offline' });
     }
     const response = await sendWithTimeout(config);
-    const isServerReachable = !isCaptivePortalResponse(response);
+    const isServerReachable = !isCaptivePortalResponse(response) && !isGatewayResponse(response);
     connectivityStore.updateState({ isServerReachable });
     if (!isServerReachable) {
       throw new RequestError({ code: 'offline' });

@@ -13,10 +13,14 @@ import { readJson, removeKey, STORAGE_KEYS, writeJson } from './storage';
  * @property {ReturnType<typeof createApiClient> | null} apiClient
  * @property {ReturnType<typeof createOfflineCache> | null} offlineCache
  * @property {{ id: string, email: string } | null} lastUser
- * @property {'requested' | 'idle' | 'unauthenticated' | 'inactive' | null} signOutReason
+ * @property {'requested' | 'idle' | 'unauthenticated' | 'inactive' | 'emailChanged' | null} signOutReason
  */
 
 const NO_USER_STATE = { profile: null, apiClient: null, offlineCache: null };
+
+function getLastUser({ id, email }) {
+  return { id, email };
+}
 
 export function createSessionService({ httpClient, authService, tokenStore, keyValueStore }) {
   const store = createStore({
@@ -30,12 +34,21 @@ export function createSessionService({ httpClient, authService, tokenStore, keyV
 
   // On a full device the user can still sign in and send drafts, so failed writes are tolerated.
   // The old profile is removed first, so that a crash cannot pair it with the new tokens.
-  function saveSession({ accessToken, refreshToken, profile }, lastUser) {
+  function saveSession({ accessToken, refreshToken, profile }) {
     return runStorageTask(async () => {
       await removeKey(keyValueStore, STORAGE_KEYS.profile);
+      await writeJson(keyValueStore, STORAGE_KEYS.lastUser, getLastUser(profile));
       await tokenStore.saveTokens({ accessToken, refreshToken });
-      await writeJson(keyValueStore, STORAGE_KEYS.lastUser, lastUser);
       await writeJson(keyValueStore, STORAGE_KEYS.profile, profile);
+    }).catch(() => {});
+  }
+
+  /** Runs `writeChange` unless the session was never saved or has been deleted. */
+  function updateSavedSession(writeChange) {
+    return runStorageTask(async () => {
+      if (await readJson(keyValueStore, STORAGE_KEYS.profile)) {
+        await writeChange();
+      }
     }).catch(() => {});
   }
 
@@ -49,34 +62,49 @@ export function createSessionService({ httpClient, authService, tokenStore, keyV
     );
   }
 
-  /** Replaces the signed-in user's profile, for example after a change of name or role. */
-  function updateProfile(profile) {
-    if (store.getState().profile?.id === profile.id) {
-      store.updateState({ profile });
-      runStorageTask(async () => {
-        if (await readJson(keyValueStore, STORAGE_KEYS.profile)) {
-          await writeJson(keyValueStore, STORAGE_KEYS.profile, profile);
-        }
-      }).catch(() => {});
+  /** Replaces the signed-in user's profile. A change of affiliate also deletes the offline data. */
+  async function updateProfile(profile) {
+    const { profile: oldProfile, offlineCache } = store.getState();
+    // An equal profile would render every screen again on each resume.
+    if (oldProfile?.id !== profile.id || JSON.stringify(oldProfile) === JSON.stringify(profile)) {
+      return;
     }
+    const changes = { profile, lastUser: getLastUser(profile) };
+    if (profile.affiliateId !== oldProfile.affiliateId) {
+      await offlineCache.deleteCache().catch(() => {});
+      // A sign-out or a parallel call can replace the cache during the deletion.
+      if (store.getState().offlineCache !== offlineCache) {
+        return;
+      }
+      changes.offlineCache = createOfflineCache(keyValueStore, profile.id);
+    }
+    store.updateState(changes);
+    await updateSavedSession(async () => {
+      await writeJson(keyValueStore, STORAGE_KEYS.lastUser, changes.lastUser);
+      await writeJson(keyValueStore, STORAGE_KEYS.profile, profile);
+    });
   }
 
-  function startSession(tokens, profile, lastUser) {
+  function applyRefreshedSession({ accessToken, refreshToken, profile }) {
+    updateSavedSession(() => tokenStore.saveTokens({ accessToken, refreshToken }));
+    updateProfile(profile);
+  }
+
+  function startSession(tokens, profile) {
     const apiClient = createApiClient({
       httpClient,
       authService,
       tokens,
-      onRefreshed: session => updateProfile(session.profile),
+      onRefreshed: applyRefreshedSession,
       onRejected: signOut,
     });
-    const offlineCache = createOfflineCache(keyValueStore, profile.id);
     idleTimer.recordActivity();
     store.updateState({
       status: 'signedIn',
       profile,
       apiClient,
-      offlineCache,
-      lastUser,
+      offlineCache: createOfflineCache(keyValueStore, profile.id),
+      lastUser: getLastUser(profile),
       signOutReason: null,
     });
   }
@@ -91,7 +119,7 @@ export function createSessionService({ httpClient, authService, tokenStore, keyV
     // The keychain survives an iOS reinstall, so tokens without a profile are not a session.
     const hasSession = Boolean(tokens && profile);
     if (hasSession && !idleTimer.isExpired()) {
-      startSession(tokens, profile, lastUser);
+      startSession(tokens, profile);
       return;
     }
     if (tokens) {
@@ -103,9 +131,8 @@ export function createSessionService({ httpClient, authService, tokenStore, keyV
 
   async function signIn(credentials) {
     const session = await authService.createSession(credentials);
-    const lastUser = { id: session.profile.id, email: session.profile.email };
-    await saveSession(session, lastUser);
-    startSession(session, session.profile, lastUser);
+    await saveSession(session);
+    startSession(session, session.profile);
   }
 
   /** Works offline, and keeps the user's drafts. */
