@@ -9,13 +9,15 @@ const ALERT_PROPS_BY_REASON = {
   requested: { tone: 'info', icon: 'log-out' },
   idle: { tone: 'info', icon: 'clock' },
   unauthenticated: { tone: 'info', icon: 'clock' },
+  emailChanged: { tone: 'info', icon: 'mail' },
   inactive: { tone: 'error' },
 };
 
 export const SignOutNotice = ({ userId, reason }) => {
   const { t } = useTranslation('auth');
   const draftsService = useServices().getDraftsService(userId);
-  const { drafts } = useStore(draftsService.store);
+  const { drafts, unsavedIds } = useStore(draftsService.store);
+  const savedCount = drafts.length - unsavedIds.length;
   const unsentCount = drafts.filter(draft => draft.syncState !== 'editing').length;
 
   useEffect(() => {
@@ -29,14 +31,17 @@ export const SignOutNotice = ({ userId, reason }) => {
         <InlineAlert
           {...ALERT_PROPS_BY_REASON[reason]}
           title={t(reason === 'inactive' ? 'errors:inactive' : `signOutReason.${reason}`)}
-          message={drafts.length > 0 && t('draftsSafe', { count: drafts.length })}
+          message={savedCount > 0 && t('draftsSafe', { count: savedCount })}
         />
       )}
+      {unsavedIds.length > 0 && <InlineAlert tone="error" message={t('unsavedWarning')} />}
       {unsentCount > 0 && (
         <InlineAlert
           tone="warning"
           icon="upload-cloud"
-          message={t('unsentWarning', { count: unsentCount })}
+          message={t(reason === 'inactive' ? 'unsentInactiveWarning' : 'unsentWarning', {
+            count: unsentCount,
+          })}
         />
       )}
     </>

@@ -11,6 +11,8 @@ export const IdleTimeoutBoundary = ({ children }) => {
   const { enforceIdleTimeout, recordActivity } = useServices().sessionService;
 
   useEffect(() => {
+    // No check runs while the render error screen replaces this component.
+    enforceIdleTimeout();
     const intervalId = setInterval(enforceIdleTimeout, CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [enforceIdleTimeout]);

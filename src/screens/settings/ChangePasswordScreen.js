@@ -1,1 +1,72 @@
-export const ChangePasswordScreen = () => null;
+// Replaces the signed-in user's password.
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MIN_PASSWORD_LENGTH } from '../../../server/contract/limits';
+import { DiscardChangesGuard, PasswordField } from '../../components/forms';
+import {
+  AppText,
+  Button,
+  InlineAlert,
+  ScreenContainer,
+  ScrollContent,
+  StickyFooter,
+} from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { changePasswordFormSchema } from '../../services/accountForms';
+import { showToast } from '../../utils/showToast';
+
+export const ChangePasswordScreen = ({ navigation }) => {
+  const { t } = useTranslation('settings');
+  const { profileService } = useServices();
+  const { form, submitAction } = useSchemaForm({
+    schema: changePasswordFormSchema,
+    defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
+    async onSubmit({ currentPassword, newPassword }) {
+      await profileService.changePassword({ currentPassword, newPassword });
+      showToast(t('password.changed'));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+
+  return (
+    <ScreenContainer title={t('password.title')}>
+      <ScrollContent>
+        <AppText color="onSurfaceVariant">{t('password.explanation')}</AppText>
+        <FormProvider {...form}>
+          <PasswordField
+            name="currentPassword"
+            type="currentPassword"
+            label={t('password.current')}
+            nextFieldName="newPassword"
+          />
+          <PasswordField
+            name="newPassword"
+            type="newPassword"
+            label={t('password.new')}
+            hint={t('password.hint', { minLength: MIN_PASSWORD_LENGTH })}
+            dependentFields={['confirmation']}
+            nextFieldName="confirmation"
+          />
+          <PasswordField
+            name="confirmation"
+            type="newPassword"
+            label={t('password.confirmation')}
+            onSubmitEditing={submitAction.run}
+          />
+        </FormProvider>
+        {submitAction.error && <InlineAlert tone="error" message={submitAction.errorMessage} />}
+      </ScrollContent>
+      <StickyFooter>
+        <Button
+          label={t('password.save')}
+          isLoading={submitAction.isPending}
+          onPress={submitAction.run}
+        />
+      </StickyFooter>
+      <DiscardChangesGuard form={form} />
+    </ScreenContainer>
+  );
+};
