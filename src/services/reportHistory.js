@@ -2,7 +2,6 @@
 import { addMonths, getPreviousMonth } from '../../server/contract/dates';
 import { getFilingStatus, isReportOwed } from '../../server/contract/filing';
 import { countMembers } from '../../server/contract/pctTotals';
-import { isFiled } from '../../server/contract/submissions';
 import { isInSyncQueue } from './localDraft';
 
 const MONTHS_PER_YEAR = 12;
@@ -13,6 +12,10 @@ function listYearEndingIn(lastMonth) {
   );
 }
 
+function isSigned(report) {
+  return report.status !== 'draft';
+}
+
 export function isDraftForMonth(draft, affiliateId, month) {
   return (
     draft.kind === 'pct_report' &&
@@ -21,22 +24,22 @@ export function isDraftForMonth(draft, affiliateId, month) {
   );
 }
 
-export function findFiledReport(reports, month) {
-  return reports.find(report => report.month === month && isFiled(report));
+export function findSignedReport(reports, month) {
+  return reports.find(report => report.month === month && isSigned(report));
 }
 
-export function findLatestFiledReport(reports) {
-  return reports.filter(isFiled).sort((a, b) => b.month.localeCompare(a.month))[0];
+export function findLatestSignedReport(reports) {
+  return reports.filter(isSigned).sort((a, b) => b.month.localeCompare(a.month))[0];
 }
 
-/** Returns the 12 months up to the latest filed report. An unfiled month's count is null. */
+/** Returns the 12 months up to the latest signed report. A month without one has a null count. */
 export function buildMemberTrend(reports) {
-  const latestReport = findLatestFiledReport(reports);
+  const latestReport = findLatestSignedReport(reports);
   if (!latestReport) {
     return [];
   }
   return listYearEndingIn(latestReport.month).map(month => {
-    const report = findFiledReport(reports, month);
+    const report = findSignedReport(reports, month);
     return { month, memberCount: report ? countMembers(report.lines) : null };
   });
 }

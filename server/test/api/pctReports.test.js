@@ -192,7 +192,7 @@ describe('one report per affiliate and month', () => {
 });
 
 describe('previousLines', () => {
-  test.each(['submitted', 'accepted'])(
+  test.each(['submitted', 'returned', 'accepted'])(
     'has the lines of the previous month’s %s report',
     async status => {
       const { lines } = await createSubmission(PCT_REPORT, { month: '2025-12-01', status });
@@ -203,8 +203,8 @@ describe('previousLines', () => {
     },
   );
 
-  test.each(['draft', 'returned'])('ignores the previous month’s %s report', async status => {
-    await createSubmission(PCT_REPORT, { month: '2026-04-01', status });
+  test('ignores the previous month’s draft', async () => {
+    await createSubmission(PCT_REPORT, { month: '2026-04-01', status: 'draft' });
 
     expect((await postReport({ month: '2026-05-01' })).body.previousLines).toBeNull();
   });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween, getMonthStart, getPreviousMonth } from '../../../server/contract/dates';
 import { getDueDate, isReportOwed } from '../../../server/contract/filing';
+import { isFiled } from '../../../server/contract/submissions';
 import { usePermission, useProfile } from '../../context/SessionContext';
 import { useAffiliateReports } from '../../hooks/useAffiliateReports';
 import { useDirectory } from '../../hooks/useDirectory';
@@ -11,7 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRateSchedule } from '../../hooks/useRateSchedule';
 import { useSubmissionNavigation } from '../../hooks/useSubmissionNavigation';
 import { ROUTES } from '../../navigation/routes';
-import { findFiledReport, listUnfiledMonths } from '../../services/reportHistory';
+import { findSignedReport, listUnfiledMonths } from '../../services/reportHistory';
 import { getCurrentDate } from '../../utils/calendarDate';
 import { getReportTitle } from '../../utils/submissionText';
 import { RetryAlert } from '../query/RetryAlert';
@@ -90,16 +91,16 @@ const ReportTask = ({ affiliate, reports, dueDay }) => {
     );
   }
 
-  const filedReport = findFiledReport(reports, getPreviousMonth(currentDate));
+  const lastReport = findSignedReport(reports, getPreviousMonth(currentDate));
   const currentMonth = getMonthStart(currentDate);
-  if (!filedReport || !isReportOwed(affiliate, currentMonth)) {
+  if (!lastReport || !isFiled(lastReport) || !isReportOwed(affiliate, currentMonth)) {
     return null;
   }
   return (
     <TaskCard
-      title={getReportTitle(i18n, filedReport.month)}
+      title={getReportTitle(i18n, lastReport.month)}
       subtitle={t('due.nextDueOn', { date: formatMonthDay(getDueDate(currentMonth, dueDay)) })}
-      status={<SubmissionStatusLabel status={filedReport.status} />}
+      status={<SubmissionStatusLabel status={lastReport.status} />}
     />
   );
 };

@@ -1,9 +1,9 @@
-// Offers the counts of the last filed report before `month`, and those of today's roster.
+// Offers the counts of the last signed report before `month`, and those of today's roster.
 import { useTranslation } from 'react-i18next';
 import { countMembers } from '../../../server/contract/pctTotals';
 import { useAffiliateReports } from '../../hooks/useAffiliateReports';
 import { useRosterCounts } from '../../hooks/useRosterCounts';
-import { findLatestFiledReport } from '../../services/reportHistory';
+import { findLatestSignedReport } from '../../services/reportHistory';
 import { getReportTitle } from '../../utils/submissionText';
 import { RetryAlert } from '../query/RetryAlert';
 import { AppText, BottomSheet, ListItem, ListSection } from '../ui';
@@ -11,7 +11,7 @@ import { AppText, BottomSheet, ListItem, ListSection } from '../ui';
 export const FillCountsSheet = ({ affiliateId, month, onFill, onClose }) => {
   const { t, i18n } = useTranslation('pct');
   const reports = useAffiliateReports(affiliateId).data?.items ?? [];
-  const previousReport = findLatestFiledReport(reports.filter(report => report.month < month));
+  const previousReport = findLatestSignedReport(reports.filter(report => report.month < month));
   const { data: roster, error, refetch } = useRosterCounts(affiliateId);
   const describeLines = lines => t('memberCount', { count: countMembers(lines) });
 

@@ -1,4 +1,4 @@
-// A report's lines and adjustment, compared with `previousLines` if the previous month was filed.
+// A report's lines and adjustment, compared with `previousLines` if the previous month has any.
 import { useTranslation } from 'react-i18next';
 import { getPreviousMonth } from '../../../server/contract/dates';
 import { calculateLineTotalCents, compareLines } from '../../../server/contract/pctTotals';
@@ -46,7 +46,9 @@ export const PctFigures = ({ report, previousLines }) => {
             <AppText isTabular>{amountText}</AppText>
             {change && (
               <AppText variant="caption" color={changeColor}>
-                {t('differenceFrom', { difference: differenceText, month })}
+                {change.difference === 0
+                  ? t('noChange')
+                  : t('differenceFrom', { difference: differenceText, month })}
               </AppText>
             )}
           </>

@@ -6,7 +6,7 @@ import { countMembers } from '../../../server/contract/pctTotals';
 import { useAffiliateReports } from '../../hooks/useAffiliateReports';
 import { useAffiliateSummary } from '../../hooks/useDirectory';
 import { useFormatters } from '../../hooks/useFormatters';
-import { findFiledReport } from '../../services/reportHistory';
+import { findSignedReport } from '../../services/reportHistory';
 import { getAffiliateLabel } from '../../utils/affiliateText';
 import { joinTexts } from '../../utils/joinTexts';
 import { formatReportTotal } from '../../utils/submissionText';
@@ -21,7 +21,7 @@ export const PctReviewStep = ({ submissionForm, report, totals, onEdit }) => {
   const { formatMonth } = useFormatters();
   const affiliate = useAffiliateSummary(report.affiliateId);
   const reports = useAffiliateReports(report.affiliateId).data?.items ?? [];
-  const previousReport = findFiledReport(reports, getPreviousMonth(report.month));
+  const previousReport = findSignedReport(reports, getPreviousMonth(report.month));
 
   const countText = t('memberCount', { count: totals.memberCount });
   const changeText =

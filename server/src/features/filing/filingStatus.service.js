@@ -3,12 +3,10 @@ import { alias } from 'drizzle-orm/pg-core';
 import { countDaysBetween } from '../../../contract/dates.js';
 import { FILING_STATUSES } from '../../../contract/enums.js';
 import { getDueDate, getFilingStatus, isReportOwed } from '../../../contract/filing.js';
-import { isFiled } from '../../../contract/submissions.js';
+import { FILED_STATUSES, isFiled } from '../../../contract/submissions.js';
 import { getDateInTimeZone } from '../../context.js';
 import { affiliates, auditEvents, pctLines, pctReports } from '../../db/schema/index.js';
 import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
-
-const FILED_STATUSES = FILING_STATUSES.filter(status => isFiled({ status }));
 
 const numberCollator = new Intl.Collator('en', { numeric: true });
 

@@ -35,6 +35,6 @@ export const pctReportSchema = createNamedSchema('PctReport', {
   ...submissionDetailEntries,
   previousLines: v.pipe(
     v.nullable(v.array(pctLineSchema)),
-    v.description('The lines of the previous month’s submitted or accepted report.'),
+    v.description('The lines of the previous month’s report, unless it is a draft.'),
   ),
 });

@@ -1,10 +1,9 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import { getPreviousMonth } from '../../../contract/dates.js';
 import { ApiError } from '../../../contract/errors.js';
 import { assertCurrentRates } from '../../../contract/pctRates.js';
 import { createPctReportInputSchema } from '../../../contract/pctReports.js';
 import { calculateLineTotalCents, calculateTotalCents } from '../../../contract/pctTotals.js';
-import { FILED_STATUSES } from '../../../contract/submissions.js';
 import { pctLines, pctReports } from '../../db/schema/index.js';
 import { acquireTransactionLock } from '../../db/transactions.js';
 import { listPctRates } from '../pctRates/pctRates.service.js';
@@ -70,7 +69,7 @@ async function loadPreviousLines({ db }, { affiliateId, month }) {
   const previousReportId = selectReportId(
     db,
     { affiliateId, month: getPreviousMonth(month) },
-    inArray(pctReports.status, FILED_STATUSES),
+    ne(pctReports.status, 'draft'),
   );
   const lines = await listLines(db, previousReportId);
   return { previousLines: lines.length > 0 ? lines : null };
