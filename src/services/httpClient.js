@@ -1,5 +1,6 @@
 // The app's one axios instance. Every failure becomes a RequestError.
 import axios from 'axios';
+import { Buffer } from 'buffer';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 // Bad Gateway, Service Unavailable, Gateway Timeout and Network Authentication Required.
@@ -28,8 +29,8 @@ function isCaptivePortalResponse({ status, headers }) {
 }
 
 // A load balancer or proxy responds in place of a server that it cannot reach.
-function isGatewayResponse({ status, data }) {
-  return GATEWAY_STATUSES.includes(status) && !readErrorBody(data).code;
+function isGatewayResponse(response) {
+  return GATEWAY_STATUSES.includes(response.status) && !readErrorBody(response).code;
 }
 
 /** Each request updates `isServerReachable` in `connectivityStore`. */
@@ -68,7 +69,7 @@ export function createHttpClient({ baseUrl, connectivityStore }) {
       throw new RequestError({ code: 'offline' });
     }
     if (response.status >= 400) {
-      throw new RequestError({ ...readErrorBody(response.data), status: response.status });
+      throw new RequestError({ ...readErrorBody(response), status: response.status });
     }
     return response;
   }
@@ -76,6 +77,16 @@ export function createHttpClient({ baseUrl, connectivityStore }) {
   return { sendRequest };
 }
 
-function readErrorBody(data) {
-  return typeof data?.code === 'string' ? data : {};
+// The error body of a file download arrives as bytes. A proxy's error page is not JSON.
+function parseJsonBytes(bytes) {
+  try {
+    return JSON.parse(Buffer.from(bytes).toString());
+  } catch {
+    return null;
+  }
+}
+
+function readErrorBody({ data, config }) {
+  const body = config.responseType === 'arraybuffer' ? parseJsonBytes(data) : data;
+  return typeof body?.code === 'string' ? body : {};
 }
