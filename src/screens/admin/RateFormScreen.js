@@ -1,0 +1,23 @@
+// An administrator schedules per-capita rates.
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/query/QueryView';
+import { RateForm } from '../../components/rates/RateForm';
+import { ScreenContainer } from '../../components/ui';
+import { useRateCoverage } from '../../hooks/useRateSchedule';
+
+export const RateFormScreen = ({ navigation }) => {
+  const { t } = useTranslation('rates');
+  const query = useRateCoverage();
+  // A slow save can finish after the user has already gone back.
+  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+
+  return (
+    <ScreenContainer title={t('form.title')}>
+      <QueryView query={query}>
+        {({ rates, monthWithoutRates }) => (
+          <RateForm rates={rates} monthWithoutRates={monthWithoutRates} onSaved={closeScreen} />
+        )}
+      </QueryView>
+    </ScreenContainer>
+  );
+};
