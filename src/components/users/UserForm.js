@@ -1,0 +1,80 @@
+// Edits `user`, or without one invites a new user to the affiliate `affiliateId`.
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { useProfile } from '../../context/SessionContext';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { cacheUser } from '../../hooks/useUsers';
+import { userFormSchema } from '../../services/accountForms';
+import { showToast } from '../../utils/showToast';
+import { DiscardChangesGuard, TextField } from '../forms';
+import { Button, InlineAlert, ScrollContent, StickyFooter } from '../ui';
+import { RoleFields } from './RoleFields';
+
+function getFormValues({ fullName = '', email = '', role = 'staff', affiliateId }) {
+  return { fullName, email, role, affiliateId };
+}
+
+export const UserForm = ({ user, affiliateId }) => {
+  const { t } = useTranslation('users');
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { usersService, sessionService } = useServices();
+  const isOwnAccount = useProfile().id === user?.id;
+
+  async function saveUser(values) {
+    const savedUser = await (user
+      ? usersService.updateUser(user.id, values)
+      : usersService.createUser(values));
+    if (isOwnAccount) {
+      await sessionService.updateProfile(savedUser);
+      // The server ends every session of an account whose e-mail address changes.
+      if (savedUser.email !== user.email) {
+        await sessionService.signOut('emailChanged');
+        return;
+      }
+    }
+    cacheUser(queryClient, savedUser);
+    showToast(user ? t('form.saved') : t('form.invited', { email: savedUser.email }));
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const { form, submitAction } = useSchemaForm({
+    schema: userFormSchema,
+    defaultValues: getFormValues(user ?? { affiliateId }),
+    fieldNameByErrorCode: { duplicate_email: 'email' },
+    onSubmit: saveUser,
+  });
+
+  return (
+    <FormProvider {...form}>
+      <ScrollContent>
+        <TextField name="fullName" type="name" label={t('form.name')} nextFieldName="email" />
+        <TextField
+          name="email"
+          type="email"
+          label={t('common:email')}
+          hint={t(`form.emailHint.${isOwnAccount ? 'own' : (user?.status ?? 'new')}`)}
+        />
+        {isOwnAccount ? (
+          <InlineAlert tone="info" icon="lock" message={t('form.roleHint.own')} />
+        ) : (
+          <RoleFields />
+        )}
+        {submitAction.error && <InlineAlert tone="error" message={submitAction.errorMessage} />}
+      </ScrollContent>
+      <StickyFooter>
+        <Button
+          label={t(user ? 'common:save' : 'form.sendInvite')}
+          isLoading={submitAction.isPending}
+          onPress={submitAction.run}
+        />
+      </StickyFooter>
+      <DiscardChangesGuard form={form} />
+    </FormProvider>
+  );
+};
