@@ -86,6 +86,16 @@ test('names the ignored columns, masking a possible SSN', async () => {
   expect(reportProgress).toHaveBeenCalledWith('Ignored columns: "Check No.", "[digits]"');
 });
 
+test('reports an unnamed column that has values', async () => {
+  const reportProgress = vi.fn();
+
+  await importContent('affiliates', 'number,name,type,address,\n1,First,local,1 Main St,note', {
+    reportProgress,
+  });
+
+  expect(reportProgress).toHaveBeenCalledWith('Ignored columns: unnamed column 5');
+});
+
 describe('refuses', () => {
   test.each([
     ['an empty file', '', 'FILE is empty.'],

@@ -63,7 +63,7 @@ test('reads a computed amount without its binary rounding error', async () => {
 test('rejects a number that has more digits than Excel keeps', async () => {
   await expect(
     importWorkbook({ Roster: buildMemberSheet({ member_number: 1234567890123450 }) }),
-  ).rejects.toThrow('Row 2, column member_number: This number is in scientific notation');
+  ).rejects.toThrow('Row 2, column member_number: This number lost digits in scientific notation');
 });
 
 test('rejects an error cell, which would otherwise clear a stored value', async () => {

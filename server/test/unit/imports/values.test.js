@@ -15,6 +15,7 @@ test.each([
   ['1 234,50 $', 123450],
   ['1.234,50', 123450],
   ['$ -', 0],
+  ['4.650E+01', 4650],
 ])('reads the amount %s as %i cents', (text, expectedCents) => {
   expect(parseAmountCents(text)).toBe(expectedCents);
 });
@@ -41,6 +42,10 @@ test.each(['1.234', '(-46.00)', '--46', '(46.00', '46 CR', '€46', '-', 'paid']
   },
 );
 
+test('rejects an amount whose scientific notation hides the cents', () => {
+  expect(() => parseAmountCents('1.23E+03')).toThrow('scientific notation');
+});
+
 test('rejects an amount above $100,000', () => {
   expect(() => parseAmountCents('100000.01')).toThrow('$100,000');
 });
@@ -49,6 +54,7 @@ test.each([
   ['0042', '0042'],
   ["'0042", '0042'],
   ['214.0', '214'],
+  ['2.140001E+06', '2140001'],
   ['2,140,001', '2140001'],
   ['2,140,001.00', '2140001'],
   ['2 140 001', '2140001'],
@@ -59,7 +65,7 @@ test.each([
   expect(parseIdentifier(text)).toBe(expectedIdentifier);
 });
 
-test.each(['2.14E+06', '2,14E+06', '2E+06', '2.14e6'])('rejects the identifier %s', text => {
+test.each(['2.14E+06', '2,14E+06', '2E+06', '2.14e+6'])('rejects the identifier %s', text => {
   expect(() => parseIdentifier(text)).toThrow('scientific notation');
 });
 

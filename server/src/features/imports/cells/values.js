@@ -6,18 +6,25 @@ import { CellError, isPlaceholder } from './cells.js';
 import { normalizeKeyword } from './text.js';
 
 const MAX_AMOUNT_CENTS = 10_000_000;
-const EXPONENT_PATTERN = /^-?\d([.,]\d+E[+-]?|E[+-])\d+$/i;
+const EXPONENT_PATTERN = /^-?\d(?:[.,](\d{1,14}))?E\+(\d+)$/i;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})*$/;
 // (46.00), $(46.00), -$46.00, $-46.00 and 46.00-
 const NEGATIVE_AMOUNT_PATTERNS = [/^\$? ?\((.+)\) ?\$?$/, /^\$? ?[-−–](.+)$/, /^(.+)[-−–]$/];
 
-function assertNoExponent(text) {
-  if (EXPONENT_PATTERN.test(text)) {
+/** Rewrites 2.14E+02 as 214, or throws if `text` lacks digits for `minDecimalCount` decimals. */
+function expandExponent(text, minDecimalCount) {
+  const match = EXPONENT_PATTERN.exec(text);
+  if (!match) {
+    return text;
+  }
+  const [, fractionDigits = '', exponent] = match;
+  const decimalCount = fractionDigits.length - Number(exponent);
+  if (decimalCount < minDecimalCount) {
     throw new CellError(
-      'This number is in scientific notation, which drops digits. ' +
-        'Format the column as text and export it again.',
+      'This number lost digits in scientific notation. Format the column as text and export it again.',
     );
   }
+  return Number(text.replace(',', '.')).toFixed(decimalCount);
 }
 
 export function createSchemaParser(schema) {
@@ -61,8 +68,7 @@ export function parseIdentifier(text) {
   if (isPlaceholder(text)) {
     throw new CellError(FIELD_MESSAGES.required);
   }
-  assertNoExponent(text);
-  const identifier = text
+  const identifier = expandExponent(text, 0)
     .normalize('NFKC')
     .replace(/^'/, '')
     .replace(/^([\d,. ]+)[.,]00?$/, '$1');
@@ -84,8 +90,8 @@ export function parseSsnLast4(text) {
 }
 
 /** Converts a signed dollar amount to integer cents. */
-export function parseAmountCents(text) {
-  assertNoExponent(text);
+export function parseAmountCents(cellText) {
+  const text = expandExponent(cellText.normalize('NFKC'), 2);
   // Excel's accounting format shows zero as a dash.
   if (/^(\$ ?-|- ?\$)$/.test(text)) {
     return 0;

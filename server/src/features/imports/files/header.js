@@ -74,12 +74,6 @@ export function findHeader(tables, columns) {
   return header;
 }
 
-/** Returns the quoted names in `header` that are not columns of the import kind. */
-export function listIgnoredColumns({ cells, indexByColumnName }) {
-  const usedIndexes = new Set(indexByColumnName.values());
-  return cells.filter((name, index) => !usedIndexes.has(index) && name.trim()).map(quoteName);
-}
-
 /** Calls `callback` with each row below `header` that has any text. */
 export function forEachDataRow(header, callback) {
   header.table.forEachRow(row => {
@@ -87,4 +81,21 @@ export function forEachDataRow(header, callback) {
       callback(row);
     }
   });
+}
+
+/** Describes each column that is not imported and has a name or any value. */
+export function listIgnoredColumns(header) {
+  const usedIndexes = new Set(header.indexByColumnName.values());
+  const unusedIndexes = [...header.cells.keys()].filter(index => !usedIndexes.has(index));
+  const namedIndexes = unusedIndexes.filter(index => header.cells[index].trim());
+  const unnamedIndexes = unusedIndexes.filter(index => !header.cells[index].trim());
+  const descriptions = new Set(namedIndexes.map(index => quoteName(header.cells[index])));
+  if (unnamedIndexes.length > 0) {
+    forEachDataRow(header, ({ cells }) => {
+      unnamedIndexes
+        .filter(index => cells[index]?.trim())
+        .forEach(index => descriptions.add(`unnamed column ${index + 1}`));
+    });
+  }
+  return [...descriptions];
 }
