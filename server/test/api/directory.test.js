@@ -49,6 +49,15 @@ describe('GET /affiliates', () => {
     ]);
   });
 
+  test('lists 251 affiliates once each, in order', async () => {
+    const numbers = Array.from({ length: 250 }, (_, index) => String(300 + index));
+    await Promise.all(numbers.map(number => createAffiliate({ number })));
+
+    const response = await staffClient.get('/affiliates');
+
+    expect(response.body.items.map(affiliate => affiliate.number)).toEqual(['214', ...numbers]);
+  });
+
   test('on June 10, lists only the positions that have started and not ended', async () => {
     await createPosition({ personName: 'Ends June 10', endDate: '2026-06-10' });
     await createPosition({ personName: 'Ends June 11', endDate: '2026-06-11' });

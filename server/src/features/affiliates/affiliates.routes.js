@@ -1,3 +1,4 @@
+import { createGunzip } from 'node:zlib';
 import { affiliateInputSchema } from '../../../contract/affiliates.js';
 import { idParamsSchema } from '../../../contract/fields.js';
 import { affiliateListSchema, affiliateSchema } from './affiliates.schemas.js';
@@ -6,7 +7,7 @@ import { createAffiliate, updateAffiliate } from './affiliateWrites.service.js';
 import { getDirectorySnapshot } from './directorySnapshot.service.js';
 
 async function sendDirectory(req, res) {
-  const { body, gzipBody, bodyHash } = await getDirectorySnapshot(req.context);
+  const { gzipBody, bodyHash } = await getDirectorySnapshot(req.context);
   res.set('ETag', `W/"${bodyHash}"`).vary('Accept-Encoding');
   // `req.fresh` is false under Cache-Control: no-cache, which clients add to conditional requests.
   if (req.get('If-None-Match')?.includes(bodyHash)) {
@@ -14,7 +15,7 @@ async function sendDirectory(req, res) {
   } else if (req.acceptsEncodings('gzip')) {
     res.type('json').set('Content-Encoding', 'gzip').send(gzipBody);
   } else {
-    res.type('json').send(body);
+    createGunzip().end(gzipBody).pipe(res.type('json'));
   }
 }
 

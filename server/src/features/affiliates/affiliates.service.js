@@ -1,7 +1,6 @@
-import { and, eq, gt, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, or } from 'drizzle-orm';
 import { compareByTitleRank } from '../../../contract/affiliates.js';
 import { ApiError, createFieldError } from '../../../contract/errors.js';
-import { eqIfPresent } from '../../db/filters.js';
 import { affiliates, officerPositions } from '../../db/schema/index.js';
 
 export const affiliateSummaryColumns = {
@@ -11,13 +10,15 @@ export const affiliateSummaryColumns = {
   type: affiliates.type,
 };
 
-async function listCurrentPositions({ db, currentDate }, affiliateId) {
+const affiliateOrder = [affiliates.type, affiliates.number];
+
+async function listCurrentPositions({ db, currentDate }, affiliateIds) {
   const positions = await db
     .select()
     .from(officerPositions)
     .where(
       and(
-        eqIfPresent(officerPositions.affiliateId, affiliateId),
+        inArray(officerPositions.affiliateId, affiliateIds),
         lte(officerPositions.startDate, currentDate),
         or(isNull(officerPositions.endDate), gt(officerPositions.endDate, currentDate)),
       ),
@@ -26,15 +27,22 @@ async function listCurrentPositions({ db, currentDate }, affiliateId) {
   return positions.sort(compareByTitleRank);
 }
 
-/** Returns every affiliate, or only `affiliateId`, each with its current officers. */
-export async function listAffiliates(context, affiliateId) {
-  // Affiliates are never deleted, so reading them second covers every position.
-  const positions = await listCurrentPositions(context, affiliateId);
+export async function listAffiliateIds({ db }) {
+  const rows = await db
+    .select({ id: affiliates.id })
+    .from(affiliates)
+    .orderBy(...affiliateOrder);
+  return rows.map(row => row.id);
+}
+
+/** Returns the affiliates of `affiliateIds`, each with its current officers. */
+export async function listAffiliates(context, affiliateIds) {
+  const positions = await listCurrentPositions(context, affiliateIds);
   const rows = await context.db
     .select()
     .from(affiliates)
-    .where(eqIfPresent(affiliates.id, affiliateId))
-    .orderBy(affiliates.type, affiliates.number);
+    .where(inArray(affiliates.id, affiliateIds))
+    .orderBy(...affiliateOrder);
   const affiliateById = new Map(rows.map(row => [row.id, { ...row, officers: [] }]));
   for (const position of positions) {
     affiliateById.get(position.affiliateId).officers.push(position);
@@ -43,7 +51,7 @@ export async function listAffiliates(context, affiliateId) {
 }
 
 export async function getAffiliate(context, affiliateId) {
-  const [affiliate] = await listAffiliates(context, affiliateId);
+  const [affiliate] = await listAffiliates(context, [affiliateId]);
   if (!affiliate) {
     throw new ApiError('not_found');
   }
