@@ -23,6 +23,7 @@ export const users = pgTable(
   },
   table => [
     index('users_affiliate_index').on(table.affiliateId),
+    index('users_name_index').on(sql`${table.fullName} collate "und-x-icu"`, table.id),
     check('users_email_check', sql`${table.email} = lower(${table.email})`),
     check('users_affiliate_check', sql`(${table.role} = 'admin') = (${table.affiliateId} is null)`),
   ],

@@ -34,11 +34,13 @@ export const members = pgTable(
     ),
   },
   table => {
-    // The sort order, then the filters, so that a search skips rows without reading the table.
+    // The sort order, then other searched columns, so a scan skips rows without reading the table.
     const nameColumns = [
       table.lastNameKey,
       table.firstNameKey,
       table.id,
+      table.finalWordKey,
+      table.memberNumberKey,
       table.status,
       table.paidThrough,
     ];
@@ -51,6 +53,7 @@ export const members = pgTable(
         .where(sql`${table.finalWordKey} is not null`),
       index('members_number_index').on(table.memberNumberKey, table.affiliateId),
       index('members_ssn_index').on(table.ssnLast4),
+      index('members_paid_through_index').on(table.paidThrough, table.status),
     ];
   },
 );

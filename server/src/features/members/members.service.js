@@ -4,7 +4,7 @@ import { affiliates, duesPayments, members } from '../../db/schema/index.js';
 import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
 
 // Columns are selected by name, so that ssnLast4 and the search keys never leave the database.
-export const memberSummaryColumns = {
+const memberSummaryColumns = {
   id: members.id,
   memberNumber: members.memberNumber,
   firstName: members.firstName,
