@@ -85,8 +85,17 @@ export function listTitleOptions(positions, selectedOption) {
   return [...new Set([...titles, selectedOption, CUSTOM_TITLE_OPTION])].filter(Boolean);
 }
 
+function isSameTitle(a, b) {
+  return a.trim().toLowerCase() === b.trim().toLowerCase();
+}
+
+/** A standard title is translated and ranked only in its exact spelling. */
+function normalizeTitle(text) {
+  return STANDARD_OFFICER_TITLES.find(title => isSameTitle(title, text)) ?? text.trim();
+}
+
 export function filterPositionsByTitle(positions, title) {
-  return positions.filter(position => position.title.toLowerCase() === title.trim().toLowerCase());
+  return positions.filter(position => isSameTitle(position.title, title));
 }
 
 /** Returns the position with `title` if exactly one has it, and otherwise null. */
@@ -116,7 +125,7 @@ function buildUpdateContent(values) {
     affiliateId,
     changeType,
     titleOption,
-    title: values.title.trim(),
+    title: normalizeTitle(values.title),
     personName: values.personName.trim(),
     effectiveDate,
     reason: values.reason.trim(),

@@ -11,9 +11,15 @@ export const ReturnSheet = ({ form, submitAction, onClose }) => {
     <BottomSheet
       title={t('return')}
       errorMessage={submitAction.errorMessage}
-      onClose={onClose}
+      // A failure is shown in the sheet, so it stays open until the request ends.
+      onClose={() => !submitAction.isPending && onClose()}
       actions={[
-        { label: t('ui:cancel'), variant: 'secondary', onPress: onClose },
+        {
+          label: t('ui:cancel'),
+          variant: 'secondary',
+          disabled: submitAction.isPending,
+          onPress: onClose,
+        },
         { label: t('confirmReturn'), isLoading: submitAction.isPending, onPress: submitAction.run },
       ]}
     >

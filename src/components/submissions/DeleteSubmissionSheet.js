@@ -2,7 +2,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
-import { removeCachedSubmission } from '../../hooks/submissionCache';
+import { invalidateSubmission, removeCachedSubmission } from '../../hooks/submissionCache';
 import { ConfirmationSheet } from '../ui';
 
 export const DeleteSubmissionSheet = ({ kind, id, onDeleted, onClose }) => {
@@ -11,9 +11,20 @@ export const DeleteSubmissionSheet = ({ kind, id, onDeleted, onClose }) => {
   const { submissionsService } = useServices();
 
   const deleteSubmission = async () => {
-    await submissionsService.deleteSubmission(kind, id);
+    await submissionsService.deleteSubmission(kind, id).catch(error => {
+      // After `not_found` the record is gone: another user or an earlier attempt deleted it.
+      if (error.code !== 'not_found') {
+        throw error;
+      }
+    });
     removeCachedSubmission(queryClient, { kind, id });
     await onDeleted();
+  };
+
+  // A refusal means that the record has changed. Refetching it earlier would unmount the sheet.
+  const closeSheet = () => {
+    invalidateSubmission(queryClient, { kind, id });
+    onClose();
   };
 
   return (
@@ -23,7 +34,7 @@ export const DeleteSubmissionSheet = ({ kind, id, onDeleted, onClose }) => {
       message={t('delete.message')}
       confirmLabel={t('common:delete')}
       onConfirm={deleteSubmission}
-      onClose={onClose}
+      onClose={closeSheet}
     />
   );
 };

@@ -1,18 +1,20 @@
 // One report or update, with its signature, history and the actions that its status allows.
 // `summary` is the list's copy, which is shown while the full record loads or cannot be loaded.
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { canReturn, isEditable, isFiled } from '../../../server/contract/submissions';
 import { usePermission } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useSubmission } from '../../hooks/useSubmissions';
+import { useListedSubmission } from '../../hooks/useSubmissions';
 import { spacing } from '../../theme/tokens';
 import { joinTexts } from '../../utils/joinTexts';
 import { OfficerUpdateContent } from '../officerUpdates/OfficerUpdateContent';
 import { PctReportContent } from '../pct/PctReportContent';
 import { QueryView } from '../query/QueryView';
 import { RetryAlert } from '../query/RetryAlert';
+import { NewVersionAlert } from '../review/NewVersionAlert';
 import { ReviewFooter } from '../review/ReviewFooter';
 import { SignatureCard } from '../signature/SignatureCard';
 import { ScrollContent, Section, SkeletonRows, useIsWideDetailPane } from '../ui';
@@ -46,20 +48,30 @@ const SignatureAndHistory = ({ submission }) => {
 export const SubmissionDetail = ({ kind, id, summary, isReadOnly = false, onClose }) => {
   const { t } = useTranslation('submissions');
   const isReviewer = usePermission('submissions.review');
-  const query = useSubmission(kind, id);
+  const query = useListedSubmission(kind, id, summary);
   const refreshSubmission = useRefresh(query);
   const { data: fullRecord, error, refetch } = query;
   const Content = CONTENT_BY_KIND[kind];
 
+  // A slow request can finish after the user has selected another record.
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+  const closeDetail = () => isMountedRef.current && onClose();
+
   const renderFooter = submission => {
     if (isEditable(submission)) {
-      return <EditFooter submission={submission} onDeleted={onClose} />;
+      return <EditFooter submission={submission} onDeleted={closeDetail} />;
     }
     // A reviewer decides only after seeing the signature.
     return (
       isReviewer &&
       fullRecord &&
-      canReturn(fullRecord) && <ReviewFooter submission={fullRecord} onDecided={onClose} />
+      canReturn(fullRecord) && <ReviewFooter submission={fullRecord} onDecided={closeDetail} />
     );
   };
 
@@ -67,6 +79,7 @@ export const SubmissionDetail = ({ kind, id, summary, isReadOnly = false, onClos
     <QueryView query={{ data: fullRecord ?? summary, error, refetch }}>
       {submission => (
         <>
+          {isReviewer && <NewVersionAlert submission={submission} />}
           <ScrollContent onRefresh={refreshSubmission}>
             <Content submission={submission} />
             {fullRecord && <SignatureAndHistory submission={fullRecord} />}

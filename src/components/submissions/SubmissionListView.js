@@ -1,5 +1,7 @@
 // The list screen of one kind: the server's records merged with this device's drafts.
 import { useNavigation } from '@react-navigation/native';
+import { isEditable } from '../../../server/contract/submissions';
+import { matchesFilters } from '../../hooks/submissionCache';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useListSelection } from '../../hooks/useListSelection';
@@ -11,13 +13,17 @@ import { PagedList } from '../query/PagedList';
 import { Button, StickyFooter } from '../ui';
 import { SubmissionListLayout } from './SubmissionListLayout';
 
-/** Each entry has a `draft` or a `submission`. A draft stands in for the record that it edits. */
+/** A draft is listed in place of the record that it edits, unless someone has since filed that. */
+function isReplacedByDraft(submission, drafts) {
+  return isEditable(submission) && drafts.some(draft => draft.serverId === submission.id);
+}
+
+/** Each entry has a `draft` or a `submission`. */
 function mergeEntries(drafts, submissions) {
-  const editedIds = drafts.map(draft => draft.serverId);
   return [
     ...drafts.map(draft => ({ id: draft.localId, draft })),
     ...submissions
-      .filter(({ id }) => !editedIds.includes(id))
+      .filter(submission => !isReplacedByDraft(submission, drafts))
       .map(submission => ({ id: submission.id, submission })),
   ];
 }
@@ -68,8 +74,10 @@ export const SubmissionListView = ({
       icon={ICON_BY_KIND[kind]}
       controls={controls}
       listSelection={listSelection}
+      isListed={summary => matchesFilters(summary, filters) && !isReplacedByDraft(summary, drafts)}
     >
       <PagedList
+        key={JSON.stringify(filters)}
         query={query}
         items={mergeEntries(drafts, query.data?.items ?? []).sort(compareEntries)}
         renderItem={renderEntry}

@@ -56,6 +56,7 @@ export const ReviewQueueScreen = () => {
       title={t('common:features.reviewQueue')}
       icon="inbox"
       listSelection={listSelection}
+      isListed={summary => kindFilter === 'all' || summary.kind === kindFilter}
       controls={
         <SegmentedControl
           label={t('filter.label')}
@@ -72,7 +73,7 @@ export const ReviewQueueScreen = () => {
         emptyText={{
           icon: 'check',
           tone: 'success',
-          title: t('empty.title'),
+          title: t(`empty.title.${kindFilter}`),
           message: t('empty.message'),
         }}
       />
