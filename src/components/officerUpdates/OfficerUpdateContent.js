@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getSubmissionTitle } from '../../utils/submissionText';
+import { ContactRow } from '../contact/ContactRow';
 import { SubmissionHeading } from '../submissions/SubmissionHeading';
 import { AppText, Card, ListSection, Section, ValueRow } from '../ui';
 import { EndedTermAlert } from './EndedTermAlert';
@@ -20,8 +21,10 @@ export const OfficerUpdateContent = ({ submission }) => {
       <PositionChange update={submission} />
       <ListSection>
         <ValueRow label={t('effectiveDate')} value={formatDate(effectiveDate)} />
-        {contactPhone && <ValueRow label={t('phone')} value={contactPhone} />}
-        {contactEmail && <ValueRow label={t('common:email')} value={contactEmail} />}
+      </ListSection>
+      <ListSection title={t('contacts')}>
+        {contactPhone && <ContactRow method="phone" value={contactPhone} />}
+        {contactEmail && <ContactRow method="email" value={contactEmail} />}
       </ListSection>
       <Section title={t('reason')}>
         <Card isPadded>

@@ -1,6 +1,9 @@
 import { useDirectory } from '../../hooks/useDirectory';
+import { findAffiliate } from '../../services/directorySearch';
 
 /** Returns an affiliate's current positions from the cached directory; none until it has loaded. */
 export function useOfficerPositions(affiliateId) {
-  return useDirectory().data?.items.find(({ id }) => id === affiliateId)?.officers ?? [];
+  const directory = useDirectory().data;
+  const affiliate = directory && findAffiliate(directory.items, affiliateId);
+  return affiliate?.officers ?? [];
 }

@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import {
+  PHONE_SIZE,
+  pressButton,
+  resizeWindow,
+  TABLET_SIZE,
+  typeText,
+} from '../../../test/support/interactions';
+import { addReplacement } from '../../../test/support/officerUpdates';
+import { launchApp, mockServer, setConnected, storeSession } from '../../../test/support/testApp';
+
+const REPORT_ROW = 'Local 214 · May PCT report';
+const UPDATE_ROW = 'Local 214 · Replace President';
+
+async function openReviewQueue() {
+  await launchApp('admin');
+  await pressButton('Review queue');
+}
+
+test('says that there is nothing to review', async () => {
+  await openReviewQueue();
+
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test('shows a skeleton while loading', async () => {
+  mockServer.stubRoute('get', '/review-queue', () => {});
+
+  await openReviewQueue();
+
+  expect(screen.getByRole('progressbar', { name: 'Loading…' })).toBeOnTheScreen();
+});
+
+test('needs a connection, and loads on reconnect', async () => {
+  addReplacement('officer');
+  await storeSession('admin');
+  setConnected(false);
+  await launchApp();
+  await pressButton('Review queue');
+  await screen.findByText('This needs a connection.');
+
+  setConnected(true);
+
+  expect(await screen.findByText(UPDATE_ROW)).toBeOnTheScreen();
+});
+
+describe('with a report and an update, on a tablet', () => {
+  let report;
+
+  beforeEach(async () => {
+    resizeWindow(TABLET_SIZE);
+    report = mockServer.addSubmission('officer', 'pct_report');
+    addReplacement('officer').submittedAt = '2026-06-07T20:00:00.000Z';
+    await openReviewQueue();
+    await screen.findByText(REPORT_ROW);
+  });
+
+  test('lists the oldest first, with its person or total', () => {
+    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /^Local 214/ });
+
+    expect(firstRow).toHaveTextContent(/Chris Dubois · 3 days ago/);
+    expect(secondRow).toHaveTextContent(/\$4,250.00 · Today/);
+  });
+
+  test('filters by kind', async () => {
+    await pressButton('Updates 1', 'radio');
+
+    expect(await screen.findByText(UPDATE_ROW)).toBeOnTheScreen();
+    expect(screen.queryByText(REPORT_ROW)).not.toBeOnTheScreen();
+  });
+
+  test('keeps the selection only while the filter includes it', async () => {
+    await pressButton(REPORT_ROW);
+
+    await pressButton('Reports 1', 'radio');
+    expect(screen.getByText('May 2026 PCT report')).toBeOnTheScreen();
+
+    await pressButton('Updates 1', 'radio');
+    expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
+  });
+
+  test('drops an accepted row even if the queue cannot be refetched', async () => {
+    await pressButton(REPORT_ROW);
+    mockServer.stubRoute('get', '/review-queue', req => req.socket.destroy());
+
+    await pressButton('Accept');
+
+    expect(await screen.findByRole('radio', { name: 'Reports 0' })).toBeOnTheScreen();
+    expect(screen.queryByText(REPORT_ROW)).not.toBeOnTheScreen();
+  });
+
+  test('drops a row when opening it shows another reviewer’s decision', async () => {
+    mockServer.reviewSubmission(report.id, { status: 'accepted' });
+
+    await pressButton(REPORT_ROW);
+
+    expect(await screen.findByRole('radio', { name: 'Reports 0' })).toBeOnTheScreen();
+    expect(screen.getByText('This changed since you last saw it')).toBeOnTheScreen();
+  });
+
+  test('a slow decision leaves the next selection open', async () => {
+    const suspendedRequest = new Promise(resolve => {
+      mockServer.stubRoute('post', '/review/:id/accept', (req, res, next) => resolve(next));
+    });
+    await pressButton(REPORT_ROW);
+    await pressButton('Accept');
+    const resumeRequest = await suspendedRequest;
+    await pressButton(UPDATE_ROW);
+
+    resumeRequest();
+
+    await screen.findByRole('radio', { name: 'Reports 0' });
+    expect(screen.getByRole('heading', { name: 'Replace President' })).toBeOnTheScreen();
+  });
+
+  describe('a typed comment', () => {
+    beforeEach(async () => {
+      await pressButton(REPORT_ROW);
+      await pressButton('Return with comment');
+      await typeText('Comment', 'Recount the retirees.');
+    });
+
+    test('survives a rotation to a narrow layout', () => {
+      resizeWindow(PHONE_SIZE);
+
+      expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Recount the retirees.');
+    });
+
+    test('stays with its record while another is open', async () => {
+      await pressButton('Cancel');
+      await pressButton(UPDATE_ROW);
+      await pressButton('Return with comment');
+      expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
+
+      await pressButton('Cancel');
+      await pressButton(REPORT_ROW);
+      await pressButton('Return with comment');
+      expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Recount the retirees.');
+    });
+  });
+});
