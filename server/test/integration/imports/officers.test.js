@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import {
   affiliates,
@@ -5,6 +6,7 @@ import {
   officerPositions,
   officerUpdates,
 } from '../../../src/db/schema/index.js';
+import { runInTransaction } from '../../../src/db/transactions.js';
 import { createAffiliate, createOfficerPosition, createUser } from '../../support/factories.js';
 import { importRows } from '../../support/importFiles.js';
 import { testServer } from '../../support/testServer.js';
@@ -103,9 +105,9 @@ test('records one audit event for an affiliate whose officers change', async () 
 });
 
 describe('after an officer update', () => {
-  async function createUpdate(overrides) {
+  async function createUpdate(overrides, db = testServer.db) {
     const author = await createUser({ affiliateId: local.id });
-    await testServer.db.insert(officerUpdates).values({
+    await db.insert(officerUpdates).values({
       affiliateId: local.id,
       authorId: author.id,
       status: 'accepted',
@@ -145,6 +147,28 @@ describe('after an officer update', () => {
     await importOfficers([{ end_date: '' }]);
 
     expect(await listPositions()).toEqual([position]);
+  });
+
+  function countWaitingSessions() {
+    return testServer.db.$count(
+      sql`pg_stat_activity`,
+      sql`datname = current_database() and wait_event_type = 'Lock'`,
+    );
+  }
+
+  test('waits for an acceptance that is in progress, and then skips its title', async () => {
+    let importPromise;
+    await runInTransaction(testServer, async ({ db }) => {
+      await db.select().from(officerPositions).for('no key update');
+      importPromise = importOfficers([{}]);
+      await vi.waitUntil(countWaitingSessions, { timeout: 30_000 });
+      await createUpdate({}, db);
+    });
+
+    expect(await importPromise).toMatchObject({
+      insertedCount: 0,
+      skippedRows: [{ rowNumber: 2 }],
+    });
   });
 
   test('skips nothing while the update awaits review', async () => {
