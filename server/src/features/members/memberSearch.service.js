@@ -3,8 +3,8 @@ import { union } from 'drizzle-orm/pg-core';
 import { PAGE_SIZE } from '../../../contract/limits.js';
 import { resolveAffiliateScope } from '../../../contract/permissions.js';
 import { eqIfPresent } from '../../db/filters.js';
-import { members } from '../../db/schema/index.js';
 import { fetchPage } from '../../db/paging.js';
+import { members } from '../../db/schema/index.js';
 import { listMemberSummaries } from './members.service.js';
 import { parseNameQuery } from './nameQuery.js';
 
@@ -13,7 +13,7 @@ const SSN_LAST4_PATTERN = /^\d{4}$/;
 // Written as SQL because Drizzle does not apply its `casing` option to the ORDER BY of a UNION.
 const SORT_ORDER = sql`last_name_key, first_name_key, id`;
 
-/** A key has no LIKE wildcards. Text without a letter or digit has an empty key and matches no row. */
+/** A key has no LIKE wildcards. Text without a letter or digit matches no row. */
 function matchPrefix(keyColumn, text) {
   return like(keyColumn, sql`nullif(build_search_key(${text}), '') || '%'`);
 }

@@ -1,4 +1,4 @@
-import { desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { assertRecordVisible } from '../../../contract/permissions.js';
 import { affiliates, duesPayments, members } from '../../db/schema/index.js';
 import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
@@ -15,10 +15,11 @@ const memberSummaryColumns = {
 };
 
 export function listMemberSummaries({ db }, memberIds) {
+  // One array parameter is faster to build than the 50 parameters of `inArray`.
   return db
     .select(memberSummaryColumns)
     .from(members)
-    .where(inArray(members.id, memberIds))
+    .where(sql`${members.id} = any(${sql.param(memberIds)})`)
     .orderBy(members.lastNameKey, members.firstNameKey, members.id);
 }
 
