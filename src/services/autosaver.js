@@ -10,6 +10,7 @@ export function createAutosaver(draftsService, draft) {
   const store = createStore({ saveStatus: getInitialSaveStatus() });
   // A snapshot, because react-hook-form mutates its values object.
   let payloadJson = JSON.stringify(draft.payload);
+  let changeCount = 0;
   let isClosed = false;
 
   function getInitialSaveStatus() {
@@ -23,10 +24,10 @@ export function createAutosaver(draftsService, draft) {
     if (isClosed) {
       return;
     }
-    const savedJson = payloadJson;
+    const savedChangeCount = changeCount;
     try {
-      await draftsService.saveDraft(draft, JSON.parse(savedJson));
-      store.updateState({ saveStatus: savedJson === payloadJson ? 'saved' : 'saving' });
+      await draftsService.saveDraft(draft, JSON.parse(payloadJson));
+      store.updateState({ saveStatus: savedChangeCount === changeCount ? 'saved' : 'saving' });
     } catch {
       store.updateState({ saveStatus: 'failed' });
     }
@@ -40,6 +41,7 @@ export function createAutosaver(draftsService, draft) {
       return;
     }
     payloadJson = valuesJson;
+    changeCount += 1;
     savePayloadLater();
     // A failure stays visible until a save succeeds.
     if (store.getState().saveStatus !== 'failed') {

@@ -12,11 +12,13 @@ export function createDraftStorage(keyValueStore, userId) {
   async function readOrQuarantineDraft(key) {
     const text = await keyValueStore.getItem(key);
     const draft = parseLocalDraft(text);
-    if (!draft) {
-      await keyValueStore.setItem(key.replace(draftKeyPrefix, quarantineKeyPrefix), text);
-      await keyValueStore.removeItem(key);
+    // Under any other key, a draft could be neither updated nor removed.
+    if (draft && key === draftKeyPrefix + draft.localId) {
+      return draft;
     }
-    return draft;
+    await keyValueStore.setItem(key.replace(draftKeyPrefix, quarantineKeyPrefix), text);
+    await keyValueStore.removeItem(key);
+    return null;
   }
 
   /** A value that the store fails to return stays at its key, and is read again at next launch. */

@@ -111,7 +111,11 @@ export function createDraftsService(keyValueStore, userId) {
 
   /** Moves the values to a new localId that edits `serverRecord`, or creates a record if null. */
   async function replaceDraft(localId, serverRecord) {
-    const { kind, payload, replacedLocalId } = findDraft(localId);
+    const { kind, payload, syncState, replacedLocalId } = findDraft(localId) ?? {};
+    // Until the server has rejected a draft, a second idempotency key could file it twice.
+    if (syncState !== 'failed') {
+      throw new Error(`Cannot replace localId=${localId} with syncState=${syncState}`);
+    }
     const newDraft = applyPayload(
       createLocalDraft({ kind, payload, serverRecord, replacedLocalId: localId }),
       payload,
@@ -134,6 +138,14 @@ export function createDraftsService(keyValueStore, userId) {
     await removeReplacedDraft(findDraft(localId)?.replacedLocalId);
     await storage.removeDraft(localId);
     publishDraft(localId, null);
+  }
+
+  /**
+   * Removes a draft that the server has confirmed. A failed removal must not block the queue: the
+   * stored copy is sent again after the next launch, and the server treats that as a replay.
+   */
+  function completeDraft(localId) {
+    return deleteDraft(localId).catch(() => publishDraft(localId, null));
   }
 
   /**
@@ -182,6 +194,7 @@ export function createDraftsService(keyValueStore, userId) {
     reopenDraft: serializeCalls(reopenDraft),
     replaceDraft: serializeCalls(replaceDraft),
     deleteDraft: serializeCalls(deleteDraft),
+    completeDraft: serializeCalls(completeDraft),
     claimNextDraft: serializeCalls(claimNextDraft),
     releaseDraft: serializeCalls(releaseDraft),
     failDraft: serializeCalls(failDraft),

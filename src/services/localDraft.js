@@ -1,6 +1,7 @@
 // The record that holds one form on the device until the server confirms it.
 import { nanoid } from 'nanoid/non-secure';
 import * as v from 'valibot';
+import { timestampSchema } from '../../server/contract/fields';
 import { officerUpdatePayloadSchema } from './officerUpdateForm';
 import { pctReportPayloadSchema } from './pctReportForm';
 
@@ -50,24 +51,60 @@ export function isInSyncQueue({ syncState }) {
   return syncState === 'queued' || syncState === 'sending';
 }
 
-const storedDraftEntries = {
-  schemaVersion: v.literal(DRAFT_SCHEMA_VERSION),
-  localId: v.string(),
-  lastSavedAt: v.pipe(v.string(), v.isoTimestamp()),
-  syncState: v.picklist(['editing', 'queued', 'sending', 'failed']),
-};
+// The parts of a request body that the app reads. The server validates the rest.
+const officerUpdateBodySchema = v.looseObject({ status: v.string() });
+const pctReportBodySchema = v.looseObject({
+  status: v.string(),
+  lines: v.array(v.looseObject({ memberCount: v.number(), rateCents: v.number() })),
+  adjustmentCents: v.number(),
+});
+
+const errorDetailsSchema = v.object({
+  code: v.string(),
+  // These come from a response, and a malformed one is no reason to quarantine the user's values.
+  fieldErrors: v.fallback(v.optional(v.record(v.string(), v.string())), undefined),
+  existingId: v.fallback(v.optional(v.string()), undefined),
+});
+
+function createStoredDraftSchema(kind, payloadSchema, requestBodySchema) {
+  const editingEntries = {
+    schemaVersion: v.literal(DRAFT_SCHEMA_VERSION),
+    localId: v.string(),
+    kind: v.literal(kind),
+    affiliateId: v.nullable(v.string()),
+    payload: payloadSchema,
+    lastSavedAt: timestampSchema,
+    syncState: v.literal('editing'),
+    requestBody: v.null(),
+    queueSequence: v.null(),
+    lastError: v.nullable(v.string()),
+    lastErrorDetails: v.null(),
+    serverId: v.nullable(v.string()),
+    serverVersion: v.nullable(v.number()),
+    reviewComment: v.nullable(v.string()),
+    replacedLocalId: v.nullable(v.string()),
+  };
+  const queuedEntries = {
+    ...editingEntries,
+    syncState: v.literal('queued'),
+    requestBody: requestBodySchema,
+    queueSequence: v.number(),
+  };
+  const failedEntries = {
+    ...queuedEntries,
+    syncState: v.literal('failed'),
+    lastErrorDetails: errorDetailsSchema,
+  };
+  return v.variant('syncState', [
+    v.object(editingEntries),
+    v.object(queuedEntries),
+    v.object(failedEntries),
+  ]);
+}
 
 const storedDraftSchema = v.variant('kind', [
-  v.looseObject({
-    ...storedDraftEntries,
-    kind: v.literal('pct_report'),
-    payload: pctReportPayloadSchema,
-  }),
-  v.looseObject({
-    ...storedDraftEntries,
-    kind: v.literal('officer_update'),
-    payload: officerUpdatePayloadSchema,
-  }),
+  createStoredDraftSchema('pct_report', pctReportPayloadSchema, pctReportBodySchema),
+  createStoredDraftSchema('officer_update', officerUpdatePayloadSchema, officerUpdateBodySchema),
 ]);
 
 /** Returns the LocalDraft in `text`, or null if `text` does not hold one. */

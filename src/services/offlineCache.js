@@ -1,6 +1,7 @@
 // Stores one user's query results on the device. Android cannot read back a large value, so an
 // entry is a set of chunks plus a manifest. Writing the manifest last makes replacement atomic.
 import { nanoid } from 'nanoid/non-secure';
+import * as v from 'valibot';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { getUserKeyPrefix, listKeys, readJson, removeKey, writeJson } from './storage';
 
@@ -8,6 +9,14 @@ import { getUserKeyPrefix, listKeys, readJson, removeKey, writeJson } from './st
 const CACHE_SCHEMA_VERSION = 1;
 // A UTF-16 code unit takes at most 3 bytes, so a chunk stays below 500 kB.
 const CHUNK_LENGTH = 160_000;
+
+const manifestSchema = v.object({
+  schemaVersion: v.literal(CACHE_SCHEMA_VERSION),
+  queryKey: v.array(v.unknown()),
+  updatedAt: v.number(),
+  chunkKeys: v.array(v.string()),
+});
+const chunksSchema = v.array(v.string());
 
 /** @typedef {{ queryKey: unknown[], data: unknown, updatedAt: number }} CacheEntry */
 
@@ -17,46 +26,57 @@ export function createOfflineCache(keyValueStore, userId) {
   const savedEntryByName = new Map();
   let isDeleted = false;
 
+  function removeKeys(keys) {
+    return Promise.all(keys.map(key => removeKey(keyValueStore, key)));
+  }
+
+  async function removeKeysByPrefix(prefix, retainedKeys = []) {
+    const keys = await listKeys(keyValueStore, prefix);
+    await removeKeys(keys.filter(key => !retainedKeys.includes(key)));
+  }
+
+  function writeManifest({ queryKey, updatedAt }, chunkKeys) {
+    const manifest = { schemaVersion: CACHE_SCHEMA_VERSION, queryKey, updatedAt, chunkKeys };
+    return writeJson(keyValueStore, `${keyPrefix}manifests/${JSON.stringify(queryKey)}`, manifest);
+  }
+
   // Each chunk is a JSON string, which escapes a surrogate pair that the split divides.
-  async function writeChunks(chunkKeyPrefix, data) {
-    const text = JSON.stringify(data);
+  async function writeChunksAndManifest(entry, chunkKeyPrefix) {
+    const text = JSON.stringify(entry.data);
     const chunkKeys = [];
-    for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
-      const chunkKey = chunkKeyPrefix + nanoid();
-      await writeJson(keyValueStore, chunkKey, text.slice(start, start + CHUNK_LENGTH));
-      chunkKeys.push(chunkKey);
+    try {
+      for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+        const chunkKey = chunkKeyPrefix + nanoid();
+        await writeJson(keyValueStore, chunkKey, text.slice(start, start + CHUNK_LENGTH));
+        chunkKeys.push(chunkKey);
+      }
+      await writeManifest(entry, chunkKeys);
+    } catch (error) {
+      // On a nearly full device, a partial copy would take the space that drafts need.
+      await removeKeys(chunkKeys);
+      throw error;
     }
     return chunkKeys;
   }
 
-  async function removeKeys(prefix, retainedKeys = []) {
-    const keys = await listKeys(keyValueStore, prefix);
-    const obsoleteKeys = keys.filter(key => !retainedKeys.includes(key));
-    await Promise.all(obsoleteKeys.map(key => removeKey(keyValueStore, key)));
-  }
-
-  async function writeEntry({ queryKey, data, updatedAt }) {
-    const name = JSON.stringify(queryKey);
-    const chunkKeyPrefix = `${keyPrefix}chunks/${name}/`;
+  async function writeEntry(entry) {
+    const name = JSON.stringify(entry.queryKey);
     const savedEntry = savedEntryByName.get(name);
-    const chunkKeys =
-      savedEntry?.data === data ? savedEntry.chunkKeys : await writeChunks(chunkKeyPrefix, data);
-    const manifest = { schemaVersion: CACHE_SCHEMA_VERSION, queryKey, updatedAt, chunkKeys };
-    await writeJson(keyValueStore, `${keyPrefix}manifests/${name}`, manifest);
-    savedEntryByName.set(name, { data, chunkKeys });
-    await removeKeys(chunkKeyPrefix, chunkKeys);
+    if (savedEntry?.data === entry.data) {
+      await writeManifest(entry, savedEntry.chunkKeys);
+      return;
+    }
+    const chunkKeyPrefix = `${keyPrefix}chunks/${name}/`;
+    const chunkKeys = await writeChunksAndManifest(entry, chunkKeyPrefix);
+    savedEntryByName.set(name, { data: entry.data, chunkKeys });
+    await removeKeysByPrefix(chunkKeyPrefix, chunkKeys);
   }
 
   async function readEntry(manifestKey) {
-    const { schemaVersion, queryKey, updatedAt, chunkKeys } = await readJson(
-      keyValueStore,
-      manifestKey,
-    );
+    const manifest = await readJson(keyValueStore, manifestKey);
+    const { queryKey, updatedAt, chunkKeys } = v.parse(manifestSchema, manifest);
     const chunks = await Promise.all(chunkKeys.map(key => readJson(keyValueStore, key)));
-    if (schemaVersion !== CACHE_SCHEMA_VERSION || chunks.includes(null)) {
-      throw new Error(`Unusable cache entry at key=${manifestKey}`);
-    }
-    return { queryKey, updatedAt, data: JSON.parse(chunks.join('')) };
+    return { queryKey, updatedAt, data: JSON.parse(v.parse(chunksSchema, chunks).join('')) };
   }
 
   return {
@@ -73,7 +93,7 @@ export function createOfflineCache(keyValueStore, userId) {
     /** Removes every entry, and ignores later calls of `saveEntry`. */
     deleteCache() {
       isDeleted = true;
-      return runStorageTask(() => removeKeys(keyPrefix));
+      return runStorageTask(() => removeKeysByPrefix(keyPrefix));
     },
   };
 }

@@ -27,6 +27,7 @@ export function createSyncService({ draftsService, submissionsService, onConfirm
   let isRunning = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimeoutId;
+  let pendingRun = null;
 
   async function confirmDraft(draft, submission) {
     assertConfirmation(draft, submission);
@@ -34,8 +35,16 @@ export function createSyncService({ draftsService, submissionsService, onConfirm
     store.updateState({
       submissionByLocalId: { ...submissionByLocalId, [draft.localId]: submission },
     });
-    await draftsService.deleteDraft(draft.localId);
+    await draftsService.completeDraft(draft.localId);
     onConfirmed(draft, submission);
+  }
+
+  async function rejectDraft(draft, error) {
+    await draftsService.failDraft(draft.localId, error);
+    // The user can discard a draft while its request is in flight.
+    if (draftsService.findDraft(draft.localId)) {
+      onRejected(draft, error);
+    }
   }
 
   /** Rejects if the draft has to be sent again. */
@@ -48,8 +57,7 @@ export function createSyncService({ draftsService, submissionsService, onConfirm
     if (outcome.status === 'fulfilled') {
       await confirmDraft(draft, outcome.value);
     } else if (isPermanentRejection(outcome.reason)) {
-      await draftsService.failDraft(draft.localId, outcome.reason);
-      onRejected(draft, outcome.reason);
+      await rejectDraft(draft, outcome.reason);
     } else {
       throw outcome.reason;
     }
@@ -78,9 +86,16 @@ export function createSyncService({ draftsService, submissionsService, onConfirm
     }
   }
 
-  /** Resolves when the queue is empty or is waiting for a retry. It never rejects. */
+  /**
+   * Resolves when the queue is empty or is waiting for a retry. It never rejects. All calls during
+   * a run share one further run, so that they do not each wait for a request timeout.
+   */
   function processQueue() {
-    return runTask(sendQueuedDrafts);
+    pendingRun ??= runTask(() => {
+      pendingRun = null;
+      return sendQueuedDrafts();
+    });
+    return pendingRun;
   }
 
   return {
