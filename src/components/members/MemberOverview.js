@@ -8,7 +8,8 @@ import { spacing } from '../../theme/tokens';
 import { getAffiliateLabel } from '../../utils/affiliateText';
 import { formatPaidThrough, getMemberName } from '../../utils/memberText';
 import { ContactRow } from '../contact/ContactRow';
-import { AppText, Avatar, ListItem, ListSection, ValueRow } from '../ui';
+import { AppText, ListItem, ListSection, ValueRow } from '../ui';
+import { UserHeading } from '../users/UserHeading';
 import { MemberStatusLabel } from './MemberStatusLabel';
 
 export const MemberOverview = ({ member }) => {
@@ -16,24 +17,17 @@ export const MemberOverview = ({ member }) => {
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const { affiliateId, memberNumber, phone, email } = member;
-  const name = getMemberName(member);
 
   return (
     <>
-      <View style={styles.heading}>
-        <Avatar name={name} size={56} />
-        <View style={styles.titles}>
-          <AppText variant="metric" role="heading">
-            {name}
+      <UserHeading name={getMemberName(member)}>
+        <View style={styles.subtitle}>
+          <AppText selectable variant="secondary">
+            {t('memberNumber', { memberNumber })}
           </AppText>
-          <View style={styles.subtitle}>
-            <AppText selectable variant="secondary">
-              {t('memberNumber', { memberNumber })}
-            </AppText>
-            <MemberStatusLabel status={member.status} />
-          </View>
+          <MemberStatusLabel status={member.status} />
         </View>
-      </View>
+      </UserHeading>
       <ListSection title={t('detail.contact')}>
         {phone && <ContactRow method="phone" value={phone} />}
         {email && <ContactRow method="email" value={email} />}
@@ -54,12 +48,5 @@ export const MemberOverview = ({ member }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
-  },
-  titles: { flex: 1 },
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -1,36 +1,68 @@
 // A member in the search results. `affiliate` is given when the search spans several affiliates.
+// It is two lines instead of a ListItem's two columns, which do not fit on a 360 dp phone.
 import { memo } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { spacing } from '../../theme/tokens';
 import { getAffiliateLabel } from '../../utils/affiliateText';
+import { joinTexts } from '../../utils/joinTexts';
 import { getMemberName } from '../../utils/memberText';
-import { AppText, Avatar, ListItem } from '../ui';
+import { AppText, Avatar, Touchable } from '../ui';
 import { MemberStatusLabel } from './MemberStatusLabel';
 
 export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
+  const styles = useStyles();
   const { t } = useTranslation('members');
   const { formatShortMonth } = useFormatters();
+  const { id, memberNumber, status, paidThrough } = member;
   const name = getMemberName(member);
-  const numberText = t('memberNumber', { memberNumber: member.memberNumber });
   return (
-    <ListItem
-      leading={<Avatar name={name} />}
-      title={name}
-      subtitle={affiliate ? `${numberText}\n${getAffiliateLabel(t, affiliate)}` : numberText}
-      trailing={
-        <>
-          <MemberStatusLabel status={member.status} />
-          <AppText
-            variant="caption"
-            align="right"
-            color={isSelected ? 'onSurfaceVariant' : undefined}
-          >
-            {t('paidThroughMonth', { month: formatShortMonth(member.paidThrough) })}
+    <Touchable
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onSelect({ memberId: id })}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
+      <Avatar name={name} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText variant="bodyMedium" style={styles.name}>
+            {name}
           </AppText>
-        </>
-      }
-      isSelected={isSelected}
-      onPress={() => onSelect({ memberId: member.id })}
-    />
+          <MemberStatusLabel status={status} />
+        </View>
+        <View style={styles.line}>
+          <AppText variant="secondary">
+            {joinTexts(
+              t('memberNumber', { memberNumber }),
+              affiliate && getAffiliateLabel(t, affiliate),
+            )}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('paidThroughMonth', { month: formatShortMonth(paidThrough) })}
+          </AppText>
+        </View>
+      </View>
+    </Touchable>
   );
 });
+
+const useStyles = createStyleHook(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  selectedRow: { backgroundColor: colors.primaryContainer },
+  lines: { flex: 1, paddingVertical: 10 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexBasis: '50%' },
+}));
