@@ -51,7 +51,7 @@ export function signValues(kind, values) {
   return { ...values, ...signContent(content, SIGNATURE_SVG) };
 }
 
-export function buildRequestBody({ kind, payload, serverVersion }, status = 'submitted') {
+export function buildRequestBody({ kind, payload, serverVersion }, status) {
   const { requestBody, fieldErrors } = validateSubmission(FORM_RULES_BY_KIND[kind], payload, {
     status,
     version: serverVersion,
@@ -70,8 +70,19 @@ export function buildDraft({ kind = 'pct_report', serverRecord, ...values } = {}
 }
 
 /** Resolves to the queued draft. */
-export async function enqueueDraft(draftsService, draft = buildDraft()) {
-  await draftsService.enqueueDraft(draft, draft.payload, buildRequestBody(draft));
+export async function enqueueDraft(draftsService, draft = buildDraft(), status = 'submitted') {
+  await draftsService.enqueueDraft(draft, draft.payload, buildRequestBody(draft, status));
+  return draftsService.findDraft(draft.localId);
+}
+
+/** Queues `draft` and records that the server rejected it. Resolves to the failed draft. */
+export async function createFailedDraft(draftsService, draft = buildDraft()) {
+  await enqueueDraft(draftsService, draft);
+  await draftsService.failDraft(draft.localId, {
+    code: 'version_conflict',
+    serverMessage: 'Someone else changed this.',
+    existingId: 'record-1',
+  });
   return draftsService.findDraft(draft.localId);
 }
 

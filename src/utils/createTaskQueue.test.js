@@ -1,0 +1,22 @@
+import { createTaskQueue } from './createTaskQueue';
+
+test('starts a task only after the previous one has ended', async () => {
+  const runTask = createTaskQueue();
+  const events = [];
+  const recordTask = async name => {
+    events.push(`start ${name}`);
+    await Promise.resolve();
+    events.push(`end ${name}`);
+  };
+
+  await Promise.all([runTask(() => recordTask('a')), runTask(() => recordTask('b'))]);
+
+  expect(events).toEqual(['start a', 'end a', 'start b', 'end b']);
+});
+
+test('a rejection reaches its caller and does not stop later tasks', async () => {
+  const runTask = createTaskQueue();
+
+  await expect(runTask(() => Promise.reject(new Error('failed')))).rejects.toThrow('failed');
+  expect(await runTask(() => 'next')).toBe('next');
+});
