@@ -12,11 +12,27 @@ function createPlatformProject(platform) {
   };
 }
 
+function createTimeZoneProject(timeZone, utcOffset) {
+  return {
+    displayName: timeZone,
+    testEnvironment: '<rootDir>/test/timeZones/TimeZoneEnvironment.js',
+    globals: { timeZone, utcOffset },
+    roots: ['<rootDir>/test/timeZones'],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
-    { displayName: 'node', testEnvironment: 'node', roots: ['<rootDir>/dev', '<rootDir>/test'] },
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/dev', '<rootDir>/test'],
+      testPathIgnorePatterns: ['<rootDir>/test/timeZones'],
+    },
+    createTimeZoneProject('Pacific/Honolulu', '-10:00'),
+    createTimeZoneProject('Pacific/Guam', '+10:00'),
   ],
 };
