@@ -34,6 +34,9 @@ async function stopHttpServer(httpServer) {
 /** Serves requests until SIGINT or SIGTERM. Resolves to the port once it is listening. */
 export async function startServer({ config, logger, mailTransport }) {
   await assertDatabaseMigrated(config.databaseUrl);
+  // pg-boss does not await the query that records a job's result. If that query loses its
+  // connection, the rejection would end the process; the job itself expires and is retried.
+  process.on('unhandledRejection', error => logger.error({ error }, 'Unhandled rejection'));
   const db = openDatabase(config.databaseUrl, logger);
   // Two processes that create the same pg-boss queue at once would deadlock.
   const jobQueue = await runWithAdvisoryLock(config.databaseUrl, 'job-queue-setup', () =>
