@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** The function that text inputs call on each change: typing resets the idle timeout. */
+/** The function that resets the idle timeout, for input that involves no touch event. */
 export const UserActivityContext = createContext(() => {});

@@ -31,7 +31,7 @@ export function useSchemaForm({ schema, defaultValues, fieldNameByErrorCode = {}
         throw error;
       }
       fieldErrors.forEach(([name, message], index) =>
-        form.setError(name, { message }, { shouldFocus: index === 0 }),
+        form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 }),
       );
     }
   }

@@ -20,6 +20,7 @@ export const ROUTES = {
   reviewQueue: 'ReviewQueue',
   filingStatus: 'FilingStatus',
   rates: 'Rates',
+  rateForm: 'RateForm',
   settings: 'Settings',
   changePassword: 'ChangePassword',
 };

@@ -1,5 +1,6 @@
 // Every screen. One with a `permission` is registered only for the roles that have it.
 import { FilingStatusScreen } from '../screens/admin/FilingStatusScreen';
+import { RateFormScreen } from '../screens/admin/RateFormScreen';
 import { RatesScreen } from '../screens/admin/RatesScreen';
 import { ReviewQueueScreen } from '../screens/admin/ReviewQueueScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
@@ -49,6 +50,7 @@ export const SIGNED_IN_SCREENS = [
   { name: ROUTES.reviewQueue, component: ReviewQueueScreen, permission: 'submissions.review' },
   { name: ROUTES.filingStatus, component: FilingStatusScreen, permission: 'filingStatus.read' },
   { name: ROUTES.rates, component: RatesScreen, permission: 'rates.manage' },
+  { name: ROUTES.rateForm, component: RateFormScreen, permission: 'rates.manage' },
   { name: ROUTES.settings, component: SettingsScreen },
   { name: ROUTES.changePassword, component: ChangePasswordScreen },
 ];

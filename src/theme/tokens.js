@@ -5,6 +5,11 @@ const sharedColors = {
   destructive: '#D92D20',
   inverseSurface: '#344054',
   inverseOnSurface: '#FFFFFF',
+  // For charts, where the darker status text colors are hard to tell apart.
+  successFill: '#17B26A',
+  infoFill: '#2E90FA',
+  warningFill: '#F79009',
+  errorFill: '#F04438',
   // A signature is dark ink on white paper in both themes.
   signaturePaper: '#FFFFFF',
   signatureInk: '#101828',

@@ -7,9 +7,9 @@ import { FieldContainer } from './FieldContainer';
 import { PickerControl } from './PickerControl';
 import { useFormField } from './useFormField';
 
-export const MonthField = ({ name, label, hint, maximumMonth }) => {
+export const MonthField = ({ name, dependentFields, label, hint, maximumMonth }) => {
   const { formatMonth } = useFormatters();
-  const field = useFormField(name);
+  const field = useFormField(name, dependentFields);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <FieldContainer field={field} label={label} hint={hint}>

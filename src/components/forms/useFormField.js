@@ -37,7 +37,10 @@ export function useFormField(name, dependentFields) {
     onFocus: () => revealView(containerRef.current),
     onBlur() {
       revealView(null);
-      field.onBlur();
+      // Validating an unchanged value would erase the error that only the server can find.
+      if (error?.type !== 'server') {
+        field.onBlur();
+      }
     },
     /** For pickers, where choosing a value also leaves the field. */
     onSelect(value) {

@@ -23,7 +23,8 @@ export const ConfirmationSheet = ({
     <BottomSheet
       title={title}
       errorMessage={confirmAction.errorMessage}
-      onClose={onClose}
+      // Closing during the action would hide its failure.
+      onClose={() => !confirmAction.isPending && onClose()}
       actions={[
         {
           label: cancelLabel ?? t('cancel'),

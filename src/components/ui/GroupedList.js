@@ -1,10 +1,12 @@
 // A virtualized list that looks like ListSections. Adjacent items with the same
 // `getGroupTitle(item)` share a card.
+import { useContext } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { GroupedListCell } from './GroupedListCell';
+import { PaneContext } from './PaneContext';
 
 const INITIAL_ROW_COUNT = 14;
 // In screen heights. FlatList's default of 21 keeps about 280 rows mounted.
@@ -20,6 +22,7 @@ export const GroupedList = ({
   ...listProps
 }) => {
   const insets = useSafeAreaInsets();
+  const pane = useContext(PaneContext);
 
   const renderCell = ({ item, index }) => {
     const groupTitle = getGroupTitle?.(item);
@@ -46,12 +49,20 @@ export const GroupedList = ({
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingBottom: spacing.lg + insets.bottom }}
+      ListHeaderComponentStyle={pane === 'list' && styles.listPaneHeader}
+      contentContainerStyle={[
+        styles.content,
+        pane === 'detail' && styles.detailPaneContent,
+        { paddingBottom: spacing.lg + insets.bottom },
+      ]}
       {...listProps}
     />
   );
 };
 
 const styles = StyleSheet.create({
+  content: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxFormWidth },
+  detailPaneContent: { maxWidth: sizes.maxPageWidth, padding: spacing.sm },
+  listPaneHeader: { paddingBottom: spacing.md },
   supplement: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

@@ -5,14 +5,16 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { sizes, spacing } from '../../theme/tokens';
 import { ButtonRow } from './ButtonRow';
+import { InlineAlert } from './InlineAlert';
 import { PaneContext } from './PaneContext';
 
-export const StickyFooter = ({ children }) => {
+export const StickyFooter = ({ errorMessage, children }) => {
   const styles = useStyles();
   const isInDetailPane = useContext(PaneContext) === 'detail';
   return (
     <View style={[styles.footer, { paddingBottom: useBottomInset() }]}>
       <View style={[styles.content, isInDetailPane && styles.paneContent]}>
+        {Boolean(errorMessage) && <InlineAlert tone="error" message={errorMessage} />}
         <ButtonRow isRightAligned={isInDetailPane}>{children}</ButtonRow>
       </View>
     </View>
@@ -27,6 +29,7 @@ const useStyles = createStyleHook(colors => ({
   },
   content: {
     alignSelf: 'center',
+    gap: spacing.md,
     width: '100%',
     maxWidth: sizes.maxFormWidth,
     paddingHorizontal: spacing.lg,

@@ -4,7 +4,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export const ValueRow = ({ label, value, onPress }) => {
+export const ValueRow = ({ label, value, isTabular, onPress }) => {
   const content = (
     <>
       <AppText color="onSurfaceVariant">{label}</AppText>
@@ -12,6 +12,7 @@ export const ValueRow = ({ label, value, onPress }) => {
         variant="bodyMedium"
         color={onPress ? 'link' : 'onSurface'}
         selectable={!onPress}
+        isTabular={isTabular}
         style={styles.value}
       >
         {value}

@@ -11,7 +11,9 @@ import { Greeting } from '../../components/home/Greeting';
 import { ScreenContainer, ScrollContent } from '../../components/ui';
 import { usePermission } from '../../context/SessionContext';
 import { useAttentionItems } from '../../hooks/useAttentionItems';
+import { useDirectory } from '../../hooks/useDirectory';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useRateSchedule } from '../../hooks/useRateSchedule';
 import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { sizes, spacing } from '../../theme/tokens';
 
@@ -20,6 +22,9 @@ export const HomeScreen = () => {
   const isWideLayout = useIsWideLayout();
   const isReviewer = usePermission('submissions.review');
   const attentionItems = useAttentionItems();
+  // Downloaded at sign-in, so that the directory and both forms work offline for every role.
+  useDirectory();
+  useRateSchedule();
 
   // Home is the bottom of the stack, so the active queries are its own.
   const refreshHome = () => queryClient.refetchQueries({ type: 'active' });
