@@ -1,4 +1,4 @@
-// Edits `user`, or without one invites a new user to the affiliate `affiliateId`.
+// Edits `user`, or without one invites a new user whose form starts with `initialValues`.
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { FormProvider } from 'react-hook-form';
@@ -17,7 +17,7 @@ function getFormValues({ fullName = '', email = '', role = 'staff', affiliateId 
   return { fullName, email, role, affiliateId };
 }
 
-export const UserForm = ({ user, affiliateId }) => {
+export const UserForm = ({ user, initialValues }) => {
   const { t } = useTranslation('users');
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -37,7 +37,7 @@ export const UserForm = ({ user, affiliateId }) => {
       }
     }
     cacheUser(queryClient, savedUser);
-    showToast(user ? t('form.saved') : t('form.invited', { email: savedUser.email }));
+    showToast(user ? t('form.saved') : t('form.invited', { name: savedUser.fullName }));
     if (navigation.isFocused()) {
       navigation.goBack();
     }
@@ -45,7 +45,7 @@ export const UserForm = ({ user, affiliateId }) => {
 
   const { form, submitAction } = useSchemaForm({
     schema: userFormSchema,
-    defaultValues: getFormValues(user ?? { affiliateId }),
+    defaultValues: getFormValues(user ?? initialValues),
     fieldNameByErrorCode: { duplicate_email: 'email' },
     onSubmit: saveUser,
   });

@@ -32,7 +32,7 @@ export const ChangePasswordScreen = ({ navigation }) => {
   });
 
   return (
-    <ScreenContainer title={t('password.title')}>
+    <ScreenContainer title={t('password.screenTitle')}>
       <ScrollContent>
         <AppText color="onSurfaceVariant">{t('password.explanation')}</AppText>
         <FormProvider {...form}>

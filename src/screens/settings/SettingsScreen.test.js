@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { version } from '../../../package.json';
+import { createFieldError } from '../../../server/contract/errors';
 import {
   saveReportDraft,
   signOut,
@@ -14,7 +15,6 @@ import {
   relaunchApp,
   setConnected,
 } from '../../../test/support/testApp';
-import { createFieldError } from '../../../server/contract/errors';
 import { getDeviceLanguage, i18n } from '../../config/i18n';
 
 const NEW_PASSWORD = 'granite lantern harbor';
@@ -185,6 +185,17 @@ describe('sign-out', () => {
     await pressButton('Cancel');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  test('does not call a draft safe that the device could not store', async () => {
+    await launchApp('officer');
+    jest.spyOn(deviceAdapters.keyValueStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    await saveReportDraft('120');
+
+    await signOut();
+
+    expect(await screen.findByText(/couldn’t save your latest changes/)).toBeOnTheScreen();
+    expect(screen.queryByText(/is safe on this device/)).toBeNull();
   });
 
   test('says afterwards that the draft is safe', async () => {

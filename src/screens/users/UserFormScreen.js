@@ -1,4 +1,4 @@
-// Adds a user, or edits the one in the `userId` parameter.
+// Edits the user in the `userId` parameter, or adds one with the optional `role` and `affiliateId`.
 import { useTranslation } from 'react-i18next';
 import { ScreenContainer } from '../../components/ui';
 import { ExistingUserForm } from '../../components/users/ExistingUserForm';
@@ -8,13 +8,13 @@ import { useProfile } from '../../context/SessionContext';
 export const UserFormScreen = ({ route }) => {
   const { t } = useTranslation('users');
   const profile = useProfile();
-  const { userId, affiliateId } = route.params ?? {};
+  const { userId, role, affiliateId } = route.params ?? {};
   return (
-    <ScreenContainer title={t(userId ? 'edit' : 'add')}>
+    <ScreenContainer title={t(userId ? 'form.editTitle' : 'form.newTitle')}>
       {userId ? (
         <ExistingUserForm userId={userId} />
       ) : (
-        <UserForm affiliateId={affiliateId ?? profile.affiliateId} />
+        <UserForm initialValues={{ role, affiliateId: affiliateId ?? profile.affiliateId }} />
       )}
     </ScreenContainer>
   );
