@@ -31,3 +31,9 @@ export async function saveReportDraft(fullMemberCount) {
   await pressButton('Back');
   await pressButton('Back');
 }
+
+/** Starts on Home, and opens the draft that startReport created. */
+export async function openReportDraft() {
+  await pressButton('Pending drafts');
+  await pressButton('May PCT report');
+}
