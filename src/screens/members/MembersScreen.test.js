@@ -48,7 +48,7 @@ describe('search', () => {
     await searchMembers('owen');
 
     expect(await screen.findByRole('button', { name: /Owen Martin/ })).toHaveTextContent(
-      /ID 2140290.*Suspended.*Paid through Jan 2026/,
+      /Suspended.*ID 2140290.*Paid through Jan 2026/,
     );
   });
 
