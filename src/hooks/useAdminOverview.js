@@ -8,7 +8,8 @@ import { useUserList } from './useUsers';
 
 function listSetupSteps({ affiliates, monthWithoutRates }, userPage) {
   // More than one page of accounts means that inviting is under way.
-  const hasOfficers = userPage.hasMore || userPage.items.some(user => user.role === 'officer');
+  const hasOfficers =
+    userPage.hasMore || userPage.items.some(user => user.active && user.role === 'officer');
   return [
     { name: 'affiliates', isDone: affiliates.length > 0 },
     { name: 'rates', isDone: !monthWithoutRates },

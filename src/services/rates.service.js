@@ -14,7 +14,8 @@ export function createRatesService({ fetchBody }) {
 
   /**
    * The API takes one rate a request. Reading the schedule first lets a duplicate fail before any
-   * write, and lets a retry skip the rates that an interrupted attempt stored.
+   * write, and lets a retry skip the rates that an interrupted attempt stored. An error has
+   * `isPartialSave` if this attempt stored a rate before it.
    *
    * @returns {Promise<import('./apiTypes').RateSchedule>} The schedule with `newRates` in it.
    */
@@ -22,7 +23,11 @@ export function createRatesService({ fetchBody }) {
     const schedule = await getRateSchedule();
     const createdRates = [];
     for (const rate of listUnsavedRates(schedule.items, newRates)) {
-      createdRates.push(await createRate(rate));
+      try {
+        createdRates.push(await createRate(rate));
+      } catch (error) {
+        throw Object.assign(error, { isPartialSave: createdRates.length > 0 });
+      }
     }
     return { ...schedule, items: [...schedule.items, ...createdRates] };
   }

@@ -15,7 +15,7 @@ import {
 import { getCurrentDate } from '../../utils/calendarDate';
 import { showToast } from '../../utils/showToast';
 import { DiscardChangesGuard, MonthField } from '../forms';
-import { AppText, Button, InlineAlert, ScrollContent, StickyFooter } from '../ui';
+import { AppText, Button, ScrollContent, StickyFooter } from '../ui';
 import { RateAmountField } from './RateAmountField';
 
 export const RateForm = ({ rates, monthWithoutRates, onSaved }) => {
@@ -32,6 +32,9 @@ export const RateForm = ({ rates, monthWithoutRates, onSaved }) => {
       onSaved();
     },
   });
+  const errorMessage = submitAction.error?.isPartialSave
+    ? t('form.partialSave', { reason: submitAction.errorMessage })
+    : submitAction.errorMessage;
 
   return (
     <FormProvider {...form}>
@@ -52,10 +55,7 @@ export const RateForm = ({ rates, monthWithoutRates, onSaved }) => {
           />
         ))}
       </ScrollContent>
-      {submitAction.errorMessage && (
-        <InlineAlert tone="error" message={submitAction.errorMessage} />
-      )}
-      <StickyFooter>
+      <StickyFooter errorMessage={errorMessage}>
         <Button
           label={t('common:save')}
           isLoading={submitAction.isPending}
