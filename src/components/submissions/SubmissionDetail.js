@@ -1,6 +1,6 @@
 // One report or update, with its signature, history and the actions that its status allows.
 // `summary` is the list's copy, which is shown while the full record loads or cannot be loaded.
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { canReturn, isEditable, isFiled } from '../../../server/contract/submissions';
@@ -53,6 +53,12 @@ export const SubmissionDetail = ({ kind, id, summary, isReadOnly = false, onClos
   const { data: fullRecord, error, refetch } = query;
   const Content = CONTENT_BY_KIND[kind];
 
+  const loadedVersion = (fullRecord ?? summary)?.version;
+  const [initialVersion, setInitialVersion] = useState(loadedVersion);
+  if (!initialVersion && loadedVersion) {
+    setInitialVersion(loadedVersion);
+  }
+
   // A slow request can finish after the user has selected another record.
   const isMountedRef = useRef(false);
   useEffect(() => {
@@ -79,8 +85,11 @@ export const SubmissionDetail = ({ kind, id, summary, isReadOnly = false, onClos
     <QueryView query={{ data: fullRecord ?? summary, error, refetch }}>
       {submission => (
         <>
-          {isReviewer && <NewVersionAlert submission={submission} />}
-          <ScrollContent onRefresh={refreshSubmission}>
+          {/* The key scrolls a new version back to the top, where its alert is. */}
+          <ScrollContent key={submission.version} onRefresh={refreshSubmission}>
+            {isReviewer && fullRecord?.version > initialVersion && (
+              <NewVersionAlert auditEvent={fullRecord.auditEvents.at(-1)} />
+            )}
             <Content submission={submission} />
             {fullRecord && <SignatureAndHistory submission={fullRecord} />}
             {fullRecord && isFiled(fullRecord) && <SharePdfButton submission={fullRecord} />}

@@ -98,6 +98,17 @@ describe('with a report and an update, on a tablet', () => {
     expect(screen.getByText('This changed since you last saw it')).toBeOnTheScreen();
   });
 
+  test('drops a row when another reviewer decides while it is open', async () => {
+    await pressButton(REPORT_ROW);
+    await screen.findByText('History');
+    mockServer.reviewSubmission(report.id, { status: 'returned', comment: 'Recount.' });
+
+    await pressButton('Accept');
+
+    expect(await screen.findByRole('radio', { name: 'Reports 0' })).toBeOnTheScreen();
+    expect(report.status).toBe('returned');
+  });
+
   test('a slow decision leaves the next selection open', async () => {
     const suspendedRequest = new Promise(resolve => {
       mockServer.stubRoute('post', '/review/:id/accept', (req, res, next) => resolve(next));

@@ -7,7 +7,7 @@ export const SubmissionDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation('submissions');
   return (
     <ScreenContainer title={t(`kind.${route.params.kind}`)}>
-      {/* A slow decision can finish after the user has already gone back. */}
+      {/* A slow request can finish while another screen is in front. */}
       <SubmissionDetail
         {...route.params}
         onClose={() => navigation.isFocused() && navigation.goBack()}

@@ -93,6 +93,21 @@ test('offers no decision while the signature is loading', async () => {
   expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
 });
 
+test('offline, prefers the list’s newer copy to a detail that was loaded earlier', async () => {
+  const { id } = addReplacement('officer');
+  await openUpdate('officer');
+  await screen.findByText('History');
+  mockServer.reviewSubmission(id, { status: 'accepted' });
+  await pressButton('Back');
+  await screen.findByText('Accepted');
+  setConnected(false);
+
+  await pressButton('Replace President');
+
+  await screen.findByText('Couldn’t load the signature and history');
+  expect(screen.getByText('Accepted')).toBeOnTheScreen();
+});
+
 test('says that a listed update was deleted', async () => {
   addReturnedReplacement();
   mockServer.stubRoute('get', '/officer-updates/:id', (req, res, next) => {
