@@ -25,7 +25,8 @@ export const officerUpdatePayloadSchema = v.object({
   personName: v.string(),
   // The typed name of the incoming officer, while `personName` names a removed one.
   hiddenIncomingName: v.nullable(v.string()),
-  effectiveDate: dateSchema,
+  // Not `dateSchema`: a draft also stores a picked year that is out of range.
+  effectiveDate: v.pipe(v.string(), v.isoDate()),
   contactPhone: v.string(),
   contactEmail: v.string(),
   reason: v.string(),

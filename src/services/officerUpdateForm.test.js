@@ -99,6 +99,13 @@ test.each([
   expect(validateValues(buildValues(overrides)).fieldErrors).toEqual({ [fieldName]: code });
 });
 
+test('a year that is out of range is a field error, and its draft stays readable', () => {
+  const values = buildValues({ effectiveDate: '2206-06-10' });
+
+  expect(validateValues(values).fieldErrors).toEqual({ effectiveDate: 'date_invalid' });
+  expect(v.is(officerUpdatePayloadSchema, values)).toBe(true);
+});
+
 test('a typed standard title is sent in its standard spelling', () => {
   const values = buildValues({ titleOption: CUSTOM_TITLE_OPTION, title: ' vice president' });
 
