@@ -65,9 +65,8 @@ export const UserForm = ({ user, initialValues }) => {
         ) : (
           <RoleFields />
         )}
-        {submitAction.error && <InlineAlert tone="error" message={submitAction.errorMessage} />}
       </ScrollContent>
-      <StickyFooter>
+      <StickyFooter errorMessage={submitAction.errorMessage}>
         <Button
           label={t(user ? 'common:save' : 'form.sendInvite')}
           isLoading={submitAction.isPending}

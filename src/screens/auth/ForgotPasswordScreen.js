@@ -5,14 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { forgotPasswordInputSchema } from '../../../server/contract/accounts';
 import { ResetRequestedView } from '../../components/auth/ResetRequestedView';
 import { TextField } from '../../components/forms';
-import {
-  AppText,
-  Button,
-  InlineAlert,
-  ScreenContainer,
-  ScrollContent,
-  StickyFooter,
-} from '../../components/ui';
+import { AppText, Button, ScreenContainer, ScrollContent, StickyFooter } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
@@ -49,9 +42,8 @@ export const ForgotPasswordScreen = ({ route }) => {
             onSubmitEditing={submitAction.run}
           />
         </FormProvider>
-        {submitAction.error && <InlineAlert tone="error" message={submitAction.errorMessage} />}
       </ScrollContent>
-      <StickyFooter>
+      <StickyFooter errorMessage={submitAction.errorMessage}>
         <Button
           label={t('reset.send')}
           isLoading={submitAction.isPending}

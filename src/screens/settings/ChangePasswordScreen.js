@@ -3,14 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MIN_PASSWORD_LENGTH } from '../../../server/contract/limits';
 import { DiscardChangesGuard, PasswordField } from '../../components/forms';
-import {
-  AppText,
-  Button,
-  InlineAlert,
-  ScreenContainer,
-  ScrollContent,
-  StickyFooter,
-} from '../../components/ui';
+import { AppText, Button, ScreenContainer, ScrollContent, StickyFooter } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { changePasswordFormSchema } from '../../services/accountForms';
@@ -57,9 +50,8 @@ export const ChangePasswordScreen = ({ navigation }) => {
             onSubmitEditing={submitAction.run}
           />
         </FormProvider>
-        {submitAction.error && <InlineAlert tone="error" message={submitAction.errorMessage} />}
       </ScrollContent>
-      <StickyFooter>
+      <StickyFooter errorMessage={submitAction.errorMessage}>
         <Button
           label={t('password.save')}
           isLoading={submitAction.isPending}
