@@ -6,8 +6,7 @@ import { usePermission } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DUES_CONDITIONS } from '../../services/memberFilters';
 import { AffiliateFilterChip } from '../affiliates/AffiliateFilterChip';
-import { FilterChip, FilterChipRow, MonthSheet } from '../ui';
-import { OptionFilterChip } from './OptionFilterChip';
+import { FilterChip, FilterChipRow, MonthSheet, OptionFilterChip } from '../ui';
 
 export const MemberFilters = ({ filters, onChange }) => {
   const { t } = useTranslation('members');

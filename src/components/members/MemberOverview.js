@@ -8,8 +8,7 @@ import { spacing } from '../../theme/tokens';
 import { getAffiliateLabel } from '../../utils/affiliateText';
 import { formatPaidThrough, getMemberName } from '../../utils/memberText';
 import { ContactRow } from '../contact/ContactRow';
-import { AppText, ListItem, ListSection, ValueRow } from '../ui';
-import { UserHeading } from '../users/UserHeading';
+import { AppText, ListItem, ListSection, PersonHeading, ValueRow } from '../ui';
 import { MemberStatusLabel } from './MemberStatusLabel';
 
 export const MemberOverview = ({ member }) => {
@@ -20,14 +19,14 @@ export const MemberOverview = ({ member }) => {
 
   return (
     <>
-      <UserHeading name={getMemberName(member)}>
+      <PersonHeading name={getMemberName(member)}>
         <View style={styles.subtitle}>
           <AppText selectable variant="secondary">
             {t('memberNumber', { memberNumber })}
           </AppText>
           <MemberStatusLabel status={member.status} />
         </View>
-      </UserHeading>
+      </PersonHeading>
       <ListSection title={t('detail.contact')}>
         {phone && <ContactRow method="phone" value={phone} />}
         {email && <ContactRow method="email" value={email} />}

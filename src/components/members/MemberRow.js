@@ -7,7 +7,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import { getAffiliateLabel } from '../../utils/affiliateText';
-import { joinTexts } from '../../utils/joinTexts';
 import { getMemberName } from '../../utils/memberText';
 import { AppText, Avatar, Touchable } from '../ui';
 import { MemberStatusLabel } from './MemberStatusLabel';
@@ -34,15 +33,13 @@ export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
         </View>
         <View style={styles.line}>
           <AppText variant="secondary">
-            {joinTexts(
-              t('memberNumber', { memberNumber }),
-              affiliate && getAffiliateLabel(t, affiliate),
-            )}
+            {t('memberNumber', { memberNumber })}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {t('paidThroughMonth', { month: formatShortMonth(paidThrough) })}
           </AppText>
         </View>
+{affiliate && <AppText variant="secondary">{getAffiliateLabel(t, affiliate)}</AppText>}
       </View>
     </Touchable>
   );

@@ -8,10 +8,9 @@ import { useUser } from '../../hooks/useUsers';
 import { ROUTES } from '../../navigation/routes';
 import { toCalendarDate } from '../../utils/calendarDate';
 import { QueryView } from '../query/QueryView';
-import { Button, InlineAlert, ScrollContent, StickyFooter, ValueRow } from '../ui';
+import { Button, InlineAlert, PersonHeading, ScrollContent, StickyFooter, ValueRow } from '../ui';
 import { AccessSection } from './AccessSection';
 import { AccountSection } from './AccountSection';
-import { UserHeading } from './UserHeading';
 import { UserStatusLabel } from './UserStatusLabel';
 
 export const UserDetail = ({ userId }) => {
@@ -27,9 +26,9 @@ export const UserDetail = ({ userId }) => {
       {user => (
         <>
           <ScrollContent onRefresh={refreshUser}>
-            <UserHeading name={user.fullName}>
+            <PersonHeading name={user.fullName}>
               <UserStatusLabel status={user.status} />
-            </UserHeading>
+            </PersonHeading>
             {user.status !== 'active' && (
               <InlineAlert tone="info" message={t(`statusNotice.${user.status}`)} />
             )}

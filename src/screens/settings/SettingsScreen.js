@@ -3,15 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import { LanguageRow } from '../../components/settings/LanguageRow';
 import { SignOutRow } from '../../components/settings/SignOutRow';
-import {
-  AppText,
-  ListItem,
-  ListSection,
-  ScreenContainer,
-  ScrollContent,
-} from '../../components/ui';
+import { AppText, ListItem, ListSection, PersonHeading, ScreenContainer, ScrollContent } from '../../components/ui';
 import { AccountSection } from '../../components/users/AccountSection';
-import { UserHeading } from '../../components/users/UserHeading';
 import { useProfile } from '../../context/SessionContext';
 import { ROUTES } from '../../navigation/routes';
 
@@ -21,9 +14,9 @@ export const SettingsScreen = ({ navigation }) => {
   return (
     <ScreenContainer title={t('common:features.settings')}>
       <ScrollContent>
-        <UserHeading name={profile.fullName}>
+        <PersonHeading name={profile.fullName}>
           {profile.affiliate && <AppText variant="secondary">{profile.affiliate.name}</AppText>}
-        </UserHeading>
+        </PersonHeading>
         <AccountSection user={profile} />
         <ListSection title={t('general')}>
           <LanguageRow />

@@ -1,9 +1,10 @@
-// A user's avatar and name, with `children` under the name.
+// A person's avatar and name, with `children` under the name.
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { AppText, Avatar } from '../ui';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
 
-export const UserHeading = ({ name, children }) => (
+export const PersonHeading = ({ name, children }) => (
   <View style={styles.heading}>
     <Avatar name={name} size={56} />
     <View style={styles.texts}>

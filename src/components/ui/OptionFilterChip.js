@@ -1,6 +1,7 @@
 // A FilterChip that picks one of `options` in a sheet. It shows `label` while `value` is null.
 import { useState } from 'react';
-import { FilterChip, OptionSheet } from '../ui';
+import { FilterChip } from './FilterChip';
+import { OptionSheet } from './OptionSheet';
 
 export const OptionFilterChip = ({ label, ...sheetProps }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
