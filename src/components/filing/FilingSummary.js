@@ -27,7 +27,13 @@ export const FilingSummary = ({ filingStatus }) => {
       <View style={styles.progress}>
         <View accessible>
           <AppText variant="secondary">{describeFilingProgress(t, filingStatus)}</AppText>
-          <AppText variant="display" isTabular testID="filing-total">
+          <AppText
+            variant="display"
+            isTabular
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            testID="filing-total"
+          >
             {formatReportTotal(i18n, totalCents)}
           </AppText>
         </View>

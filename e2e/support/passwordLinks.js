@@ -1,0 +1,11 @@
+import { expect } from '@playwright/test';
+
+/** Opens the link in `text` on `apiServer`, whose port is not the one in PUBLIC_URL. */
+export async function setPassword({ page, apiServer, text, password }) {
+  const [linkPath] = text.match(/\/set-password\?\S+/);
+  await page.goto(apiServer.url + linkPath);
+  await page.getByLabel('New password').fill(password);
+  await page.getByLabel('Confirm password').fill(password);
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(page.getByRole('heading', { name: 'Your password is saved' })).toBeVisible();
+}
