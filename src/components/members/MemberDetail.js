@@ -15,7 +15,11 @@ export const MemberDetail = ({ memberId }) => {
   const refreshMember = useRefresh(query);
 
   const renderPayment = ({ month, amountCents }) => (
-    <ValueRow isTabular label={capitalizeFirstLetter(formatMonth(month))} value={formatMoney(amountCents)} />
+    <ValueRow
+      isTabular
+      label={capitalizeFirstLetter(formatMonth(month))}
+      value={formatMoney(amountCents)}
+    />
   );
 
   return (

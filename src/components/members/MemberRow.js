@@ -32,14 +32,12 @@ export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
           <MemberStatusLabel status={status} />
         </View>
         <View style={styles.line}>
-          <AppText variant="secondary">
-            {t('memberNumber', { memberNumber })}
-          </AppText>
+          <AppText variant="secondary">{t('memberNumber', { memberNumber })}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {t('paidThroughMonth', { month: formatShortMonth(paidThrough) })}
           </AppText>
         </View>
-{affiliate && <AppText variant="secondary">{getAffiliateLabel(t, affiliate)}</AppText>}
+        {affiliate && <AppText variant="secondary">{getAffiliateLabel(t, affiliate)}</AppText>}
       </View>
     </Touchable>
   );

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import { LanguageRow } from '../../components/settings/LanguageRow';
 import { SignOutRow } from '../../components/settings/SignOutRow';
-import { AppText, ListItem, ListSection, PersonHeading, ScreenContainer, ScrollContent } from '../../components/ui';
+import {
+  AppText,
+  ListItem,
+  ListSection,
+  PersonHeading,
+  ScreenContainer,
+  ScrollContent,
+} from '../../components/ui';
 import { AccountSection } from '../../components/users/AccountSection';
 import { useProfile } from '../../context/SessionContext';
 import { ROUTES } from '../../navigation/routes';
