@@ -124,10 +124,10 @@ test('refuses a workbook above 20 MB', async () => {
   );
 });
 
-test('refuses a small workbook that unpacks to more than 150 MB', async () => {
-  const content = zipSync({ 'sheet1.xml': new Uint8Array(150_000_001) }, { level: 1 });
+test('refuses a small workbook that unpacks to more than 100 MB', async () => {
+  const content = zipSync({ 'sheet1.xml': new Uint8Array(100_000_001) }, { level: 1 });
 
   await expect(importContent('members', content)).rejects.toThrow(
-    'The unpacked XLSX file is 151 MB and the limit is 150 MB.',
+    'The unpacked XLSX file is 101 MB and the limit is 100 MB.',
   );
 });

@@ -4,7 +4,7 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 
 export const MAX_CSV_MEGABYTES = 200;
 export const MAX_XLSX_MEGABYTES = 20;
-export const MAX_UNPACKED_XLSX_MEGABYTES = 150;
+export const MAX_UNPACKED_XLSX_MEGABYTES = 100;
 
 export function assertSizeLimit(description, byteCount, maxMegabytes) {
   const megabytes = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
