@@ -101,8 +101,8 @@ export class Device {
     await expect(this.getButton('Settings')).toBeVisible();
   }
 
-  async drawSignature() {
-    const pad = this.page.getByRole('img', { name: 'Signature pad' });
+  async drawSignature(padLabel = 'Signature pad') {
+    const pad = this.page.getByRole('img', { name: padLabel });
     // Hovering waits until the modal has stopped moving.
     await pad.hover();
     const { x, y, width, height } = await pad.boundingBox();

@@ -14,5 +14,6 @@ export function getChromiumLaunchOptions() {
   if (!executablePath) {
     throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH');
   }
-  return { executablePath };
+  // Without a graphics card, Chromium emulates one, which is slower than plain software drawing.
+  return { executablePath, args: ['--disable-gpu'] };
 }

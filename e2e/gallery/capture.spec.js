@@ -1,0 +1,56 @@
+// Writes screenshots/<variant>/<screen>-<state>.png for every scene.
+import path from 'node:path';
+import { test as baseTest, expect } from '../support/fixtures.js';
+import { listLayoutFaults } from './layoutFaults.js';
+import { emulateYogaText, reportFontScale, scaleText } from './nativeText.js';
+import { runWalk, WALKS } from './walks.js';
+
+const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
+const MAX_IMAGE_HEIGHT = 1700;
+
+const test = baseTest.extend({ fontScale: [1, { option: true }] });
+
+/** Runs in the page. Returns the height of the content that is scrolled out of view. */
+function measureHiddenHeight() {
+  const hiddenHeights = [...document.querySelectorAll('div')]
+    .filter(element => getComputedStyle(element).overflowY === 'auto')
+    .map(element => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...hiddenHeights);
+}
+
+async function captureFullHeight(page, imagePath) {
+  const viewport = page.viewportSize();
+  const hiddenHeight = await page.evaluate(measureHiddenHeight);
+  if (hiddenHeight > 0) {
+    const height = Math.min(viewport.height + hiddenHeight, MAX_IMAGE_HEIGHT);
+    await page.setViewportSize({ ...viewport, height });
+    await page.screenshot({ path: imagePath });
+    await page.setViewportSize(viewport);
+  }
+}
+
+for (const walk of WALKS) {
+  const tag = walk.isStateWalk ? '@states' : [];
+
+  test(walk.name, { tag }, async ({ openDevice, locale, fontScale }, { project }) => {
+    const device = await openDevice();
+    const { page } = device;
+    if (fontScale !== 1) {
+      await reportFontScale(page, fontScale);
+    }
+    await emulateYogaText(page);
+
+    async function captureScene({ screen, state }) {
+      const basePath = path.join(OUTPUT_DIRECTORY, project.name, `${screen}-${state}`);
+      await scaleText(page, fontScale);
+      await page.screenshot({ path: `${basePath}.png` });
+      expect.soft(await page.evaluate(listLayoutFaults), `${screen} ${state}`).toEqual([]);
+      if (state.startsWith('content')) {
+        await captureFullHeight(page, `${basePath}-full.png`);
+      }
+    }
+
+    const { language } = new Intl.Locale(locale);
+    await runWalk({ walk, device, language, visitScene: captureScene });
+  });
+}
