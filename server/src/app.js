@@ -16,6 +16,8 @@ function disableCaching(req, res, next) {
 export function createApp({ db, jobQueue, config, logger }) {
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
+  // No response may be cached, so hashing each body is wasted. The directory sets its own ETag.
+  app.set('etag', false);
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(disableCaching);

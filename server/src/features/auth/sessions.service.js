@@ -1,7 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { ApiError } from '../../../contract/errors.js';
+import { createPreparedQuery } from '../../db/preparedQueries.js';
 import { sessions, users } from '../../db/schema/index.js';
 import { getProfile } from '../users/profiles.service.js';
 import { generateToken, hashToken } from './tokens.js';
@@ -66,22 +67,28 @@ export async function deleteUserSessions({ db }, userId, keptSessionId) {
     .where(and(eq(sessions.userId, userId), keptSessionId && ne(sessions.id, keptSessionId)));
 }
 
-/** Returns the active user who holds `accessToken`, or throws `unauthenticated`. */
-export async function authenticateAccessToken({ db }, accessToken) {
-  const now = new Date();
+const findActors = createPreparedQuery('find_actors', db => {
   const { id, email, fullName, role, affiliateId, language } = users;
-  const [actor] = await db
+  return db
     .select({ id, email, fullName, role, affiliateId, language, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.accessTokenHash, hashToken(accessToken)),
-        gt(sessions.accessTokenExpiresAt, now),
-        gt(sessions.expiresAt, now),
+        eq(sessions.accessTokenHash, sql.placeholder('accessTokenHash')),
+        gt(sessions.accessTokenExpiresAt, sql.placeholder('now')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
         eq(users.active, true),
       ),
     );
+});
+
+/** Returns the active user who holds `accessToken`, or throws `unauthenticated`. */
+export async function authenticateAccessToken({ db }, accessToken) {
+  const [actor] = await findActors(db, {
+    accessTokenHash: hashToken(accessToken),
+    now: new Date(),
+  });
   if (!actor) {
     throw new ApiError('unauthenticated');
   }

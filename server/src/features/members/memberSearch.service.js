@@ -1,21 +1,17 @@
-import { and, eq, gte, like, lt, sql } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
-import { PAGE_SIZE } from '../../../contract/limits.js';
+// This is the most frequent query, and a `sql` template costs less CPU time than the query builder.
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { resolveAffiliateScope } from '../../../contract/permissions.js';
 import { eqIfPresent } from '../../db/filters.js';
-import { fetchPage } from '../../db/paging.js';
+import { buildPage, getPageRange } from '../../db/paging.js';
 import { members } from '../../db/schema/index.js';
 import { listMemberSummaries } from './members.service.js';
 import { parseNameQuery } from './nameQuery.js';
 
 const SSN_LAST4_PATTERN = /^\d{4}$/;
 
-// Written as SQL because Drizzle does not apply its `casing` option to the ORDER BY of a UNION.
-const SORT_ORDER = sql`last_name_key, first_name_key, id`;
-
 /** A key has no LIKE wildcards. Text without a letter or digit matches no row. */
 function matchPrefix(keyColumn, text) {
-  return like(keyColumn, sql`nullif(build_search_key(${text}), '') || '%'`);
+  return sql`${keyColumn} like nullif(build_search_key(${text}), '') || '%'`;
 }
 
 function buildNameConditions({ firstName, lastName }) {
@@ -46,32 +42,27 @@ export function buildFilterCondition(actor, { affiliateId, status, paidThrough, 
   );
 }
 
-function selectSortKeys(db, condition) {
-  const { lastNameKey, firstNameKey, id } = members;
-  return db
-    .select({ lastNameKey, firstNameKey, id })
-    .from(members)
-    .where(condition)
-    .orderBy(SORT_ORDER);
+function selectSortKeys(condition, rowCount) {
+  return sql`(
+    select last_name_key, first_name_key, id from members where ${condition}
+    order by last_name_key, first_name_key, id limit ${rowCount})`;
 }
 
 // Joined by OR, the conditions would make PostgreSQL scan the name index from A to reach
 // "Williams". In a UNION, each uses its own index and stops at the end of the requested page.
-function selectMatchingSortKeys(db, filterCondition, { q, page }) {
-  const branches = buildTextConditions(q).map(textCondition =>
-    selectSortKeys(db, and(filterCondition, textCondition)).limit(page * PAGE_SIZE + 1),
-  );
-  return union(...branches).orderBy(SORT_ORDER);
+function selectPageIds(conditions, { limit, offset }) {
+  const branches = conditions.map(condition => selectSortKeys(condition, offset + limit));
+  return sql`
+    select id from (${sql.join(branches, sql` union `)}) as matches
+    order by last_name_key, first_name_key, id limit ${limit} offset ${offset}`;
 }
 
 /** Returns one page of the members in the actor's scope, ordered by last name, first name and id. */
 export async function searchMembers(context, { q, page, ...filters }) {
-  const { db, actor } = context;
-  const filterCondition = buildFilterCondition(actor, filters);
-  const keyQuery = q
-    ? selectMatchingSortKeys(db, filterCondition, { q, page })
-    : selectSortKeys(db, filterCondition);
-  const keyPage = await fetchPage(keyQuery, page);
-  const memberIds = keyPage.items.map(key => key.id);
-  return { ...keyPage, items: await listMemberSummaries(context, memberIds) };
+  const filterCondition = buildFilterCondition(context.actor, filters);
+  const conditions = q
+    ? buildTextConditions(q).map(textCondition => and(filterCondition, textCondition))
+    : [filterCondition];
+  const idQuery = selectPageIds(conditions, getPageRange(page));
+  return buildPage(await listMemberSummaries(context, idQuery), page);
 }

@@ -14,12 +14,12 @@ const memberSummaryColumns = {
   affiliateId: members.affiliateId,
 };
 
-export function listMemberSummaries({ db }, memberIds) {
-  // One array parameter is faster to build than the 50 parameters of `inArray`.
+/** Returns the members whose ids `idQuery` selects, ordered by name. */
+export function listMemberSummaries({ db }, idQuery) {
   return db
     .select(memberSummaryColumns)
     .from(members)
-    .where(sql`${members.id} = any(${sql.param(memberIds)})`)
+    .where(sql`${members.id} = any(array(${idQuery}))`)
     .orderBy(members.lastNameKey, members.firstNameKey, members.id);
 }
 
