@@ -6,6 +6,7 @@ import { buildPctLine, findLineTotalCents } from '../../services/pctReportForm';
 import { spacing } from '../../theme/tokens';
 import { FieldError, TextControl, useFormField } from '../forms';
 import { AppText } from '../ui';
+import { CategoryLabel } from './CategoryLabel';
 
 export const MemberCountRow = ({ category, nextCategory, month, rates }) => {
   const { t } = useTranslation('pct');
@@ -17,14 +18,7 @@ export const MemberCountRow = ({ category, nextCategory, month, rates }) => {
   return (
     <View ref={field.containerRef} collapsable={false} style={styles.container}>
       <View style={styles.row}>
-        <View style={styles.category}>
-          <AppText variant="bodyMedium">{t(`common:categories.${category}`)}</AppText>
-          <AppText variant="secondary">
-            {line.rateCents === null
-              ? t('noRate')
-              : t('rateEach', { amount: formatMoney(line.rateCents) })}
-          </AppText>
-        </View>
+        <CategoryLabel category={category} rateCents={line.rateCents} />
         <View style={styles.figures}>
           <TextControl
             field={field}
@@ -55,7 +49,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  category: { flexGrow: 1, minWidth: 112 },
   figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   countBox: { width: 84 },
   countInput: { textAlign: 'right' },
