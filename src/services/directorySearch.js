@@ -97,6 +97,11 @@ export function searchAffiliates(affiliates, searchText, keywordsByType) {
     .filter(Boolean);
 }
 
+/** Does the work that the first search of `affiliates` would otherwise do. */
+export function prepareSearchIndex(affiliates) {
+  getSearchIndex(affiliates);
+}
+
 export function findAffiliate(affiliates, affiliateId) {
   return getAffiliateByIdMap(affiliates).get(affiliateId);
 }

@@ -7,6 +7,9 @@ import { RetryAlert } from '../query/RetryAlert';
 import { EmptyView, GroupedList } from '../ui';
 import { AffiliateRow } from './AffiliateRow';
 
+// Rows have at least two lines, so this many fill the tallest phone.
+const INITIAL_ROW_COUNT = 12;
+
 export const DirectoryList = ({ query, searchText, type, selectedId, onSelect }) => {
   const { t } = useTranslation('directory');
   const refreshDirectory = useRefresh(query);
@@ -39,6 +42,7 @@ export const DirectoryList = ({ query, searchText, type, selectedId, onSelect })
     <GroupedList
       // Each search starts at the top, and renders only the first screen of rows.
       key={`${type}/${searchText}`}
+      initialNumToRender={INITIAL_ROW_COUNT}
       header={
         error &&
         !isConnectionError(error) && (

@@ -1,4 +1,5 @@
 // When the server last confirmed the device's copy of the directory.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens';
 import { AppText, Icon } from '../ui';
 
-export const LastUpdatedLabel = ({ timestamp }) => {
+export const LastUpdatedLabel = memo(({ timestamp }) => {
   const { t } = useTranslation('directory');
   const { formatTime, formatShortTimestamp } = useFormatters();
   return (
@@ -19,7 +20,7 @@ export const LastUpdatedLabel = ({ timestamp }) => {
       </AppText>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -1,25 +1,16 @@
 // Every local and council, searched on the device so that it works offline.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AFFILIATE_TYPES } from '../../../server/contract/enums';
 import { DirectoryQueryView } from '../../components/affiliates/DirectoryQueryView';
 import { AffiliateDetail } from '../../components/directory/AffiliateDetail';
+import { AffiliateTypeFilter } from '../../components/directory/AffiliateTypeFilter';
 import { DirectoryList } from '../../components/directory/DirectoryList';
 import { LastUpdatedLabel } from '../../components/directory/LastUpdatedLabel';
-import {
-  Button,
-  ListDetailLayout,
-  SearchBar,
-  SegmentedControl,
-  Skeleton,
-  StickyFooter,
-} from '../../components/ui';
+import { Button, ListDetailLayout, SearchBar, Skeleton, StickyFooter } from '../../components/ui';
 import { usePermission } from '../../context/SessionContext';
 import { useDirectory } from '../../hooks/useDirectory';
 import { useListSelection } from '../../hooks/useListSelection';
 import { ROUTES } from '../../navigation/routes';
-
-const TYPE_FILTERS = ['all', ...AFFILIATE_TYPES];
 
 export const DirectoryScreen = ({ navigation }) => {
   const { t } = useTranslation('directory');
@@ -39,12 +30,7 @@ export const DirectoryScreen = ({ navigation }) => {
             value={searchText}
             onChangeText={setSearchText}
           />
-          <SegmentedControl
-            label={t('filter.label')}
-            options={TYPE_FILTERS.map(value => ({ value, label: t(`filter.${value}`) }))}
-            value={typeFilter}
-            onChange={setTypeFilter}
-          />
+          <AffiliateTypeFilter value={typeFilter} onChange={setTypeFilter} />
           {query.data && <LastUpdatedLabel timestamp={query.dataUpdatedAt} />}
         </>
       }
