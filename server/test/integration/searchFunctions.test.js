@@ -7,11 +7,12 @@ test('the search functions work under the empty search_path that pg_restore sets
   const { rows } = await runWithConnection(testServer.config.databaseUrl, async db => {
     await db.execute(sql`set search_path = ''`);
     return db.execute(
-      sql`select public.build_search_key(public.extract_final_word('García-López')) as key`,
+      sql`select public.build_search_key(public.extract_final_word('García-López')) as key,
+        public.normalize_text('García-López') as text`,
     );
   });
 
-  expect(rows).toEqual([{ key: 'LOPEZ' }]);
+  expect(rows).toEqual([{ key: 'LOPEZ', text: 'garcia-lopez' }]);
 });
 
 test('build_search_key keeps non-Latin letters in the ASCII-only C locale', async () => {

@@ -20,6 +20,8 @@ export const users = pgTable(
     // Null until the user accepts the invite.
     passwordHash: text(),
     createdAt: currentTimestampColumn(),
+    // The migration speed_up_user_search_and_roster_counts defines this function.
+    searchText: text().generatedAlwaysAs(sql`normalize_text(full_name || chr(10) || email)`),
   },
   table => [
     index('users_affiliate_index').on(table.affiliateId),

@@ -54,6 +54,13 @@ export const members = pgTable(
       index('members_number_index').on(table.memberNumberKey, table.affiliateId),
       index('members_ssn_index').on(table.ssnLast4),
       index('members_paid_through_index').on(table.paidThrough, table.status),
+      // Serves a local's roster counts and its rare filters. Repeated keys keep it small.
+      index('members_affiliate_status_index').on(
+        table.affiliateId,
+        table.status,
+        table.paidThrough,
+        table.pctCategory,
+      ),
     ];
   },
 );

@@ -1,20 +1,16 @@
-import { and, or, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { assertRecordVisible, resolveAffiliateScope } from '../../../contract/permissions.js';
 import { eqIfPresent } from '../../db/filters.js';
 import { fetchPage } from '../../db/paging.js';
 import { users } from '../../db/schema/index.js';
 import { getProfile, selectProfiles } from './profiles.service.js';
 
-// The ICU collation orders and lowercases letters the same way in every database locale.
-const unicodeCollation = sql`collate "und-x-icu"`;
-
-function normalizeText(expression) {
-  return sql`lower(unaccent(${expression}) ${unicodeCollation})`;
-}
+// The ICU collation orders letters the same way in every database locale.
+const nameOrder = sql`${users.fullName} collate "und-x-icu"`;
 
 /** Unlike LIKE, strpos gives no character of `text` a special meaning. */
-function containsText(column, text) {
-  return sql`strpos(${normalizeText(column)}, ${normalizeText(text)}) > 0`;
+function matchNameOrEmail(text) {
+  return sql`strpos(${users.searchText}, normalize_text(${text})) > 0`;
 }
 
 export function listUsers({ db, actor }, { q, affiliateId, page }) {
@@ -22,10 +18,10 @@ export function listUsers({ db, actor }, { q, affiliateId, page }) {
     .where(
       and(
         eqIfPresent(users.affiliateId, resolveAffiliateScope(actor, affiliateId)),
-        q ? or(containsText(users.fullName, q), containsText(users.email, q)) : undefined,
+        q ? matchNameOrEmail(q) : undefined,
       ),
     )
-    .orderBy(sql`${users.fullName} ${unicodeCollation}`, users.id);
+    .orderBy(nameOrder, users.id);
   return fetchPage(query, page);
 }
 
