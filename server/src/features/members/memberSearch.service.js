@@ -8,6 +8,7 @@ import { listMemberSummaries } from './members.service.js';
 import { parseNameQuery } from './nameQuery.js';
 
 const SSN_LAST4_PATTERN = /^\d{4}$/;
+const SORT_KEYS = sql`last_name_key, first_name_key, id`;
 
 /** A key has no LIKE wildcards. Text without a letter or digit matches no row. */
 function matchPrefix(keyColumn, text) {
@@ -42,27 +43,28 @@ export function buildFilterCondition(actor, { affiliateId, status, paidThrough, 
   );
 }
 
-function selectSortKeys(condition, rowCount) {
-  return sql`(
-    select last_name_key, first_name_key, id from members where ${condition}
-    order by last_name_key, first_name_key, id limit ${rowCount})`;
-}
-
 // Joined by OR, the conditions would make PostgreSQL scan the name index from A to reach
-// "Williams". In a UNION, each uses its own index and stops at the end of the requested page.
-function selectPageIds(conditions, { limit, offset }) {
-  const branches = conditions.map(condition => selectSortKeys(condition, offset + limit));
-  return sql`
-    select id from (${sql.join(branches, sql` union `)}) as matches
-    order by last_name_key, first_name_key, id limit ${limit} offset ${offset}`;
+// "Williams". In a UNION, each uses its own index and stops after `rowCount` rows.
+function selectMatchingSortKeys(filterCondition, q, rowCount) {
+  const branches = buildTextConditions(q).map(
+    textCondition => sql`(
+      select ${SORT_KEYS} from members where ${and(filterCondition, textCondition)}
+      order by ${SORT_KEYS} limit ${rowCount})`,
+  );
+  return sql.join(branches, sql` union `);
 }
 
 /** Returns one page of the members in the actor's scope, ordered by last name, first name and id. */
 export async function searchMembers(context, { q, page, ...filters }) {
+  const { limit, offset } = getPageRange(page);
   const filterCondition = buildFilterCondition(context.actor, filters);
-  const conditions = q
-    ? buildTextConditions(q).map(textCondition => and(filterCondition, textCondition))
-    : [filterCondition];
-  const idQuery = selectPageIds(conditions, getPageRange(page));
-  return buildPage(await listMemberSummaries(context, idQuery), page);
+  // A search without `q` always has a filter; see isMemberSearchComplete.
+  const matches = q
+    ? sql`(${selectMatchingSortKeys(filterCondition, q, offset + limit)}) as matches`
+    : sql`members where ${filterCondition}`;
+  const rows = await listMemberSummaries(
+    context,
+    sql`select id from ${matches} order by ${SORT_KEYS} limit ${limit} offset ${offset}`,
+  );
+  return buildPage(rows, page);
 }
