@@ -4,7 +4,7 @@ import { TIME_ZONE } from './support/dates.js';
 
 export default defineConfig({
   testDir: '.',
-  testIgnore: 'gallery/**',
+  testIgnore: 'e2e/gallery/**',
   outputDir: '../test-results',
   globalSetup: './support/globalSetup.js',
   fullyParallel: true,

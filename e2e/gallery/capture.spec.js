@@ -38,10 +38,10 @@ for (const walk of WALKS) {
     if (fontScale !== 1) {
       await reportFontScale(page, fontScale);
     }
-    await emulateYogaText(page);
 
     async function captureScene({ screen, state }) {
       const basePath = path.join(OUTPUT_DIRECTORY, project.name, `${screen}-${state}`);
+      await emulateYogaText(page);
       await scaleText(page, fontScale);
       await page.screenshot({ path: `${basePath}.png` });
       expect.soft(await page.evaluate(listLayoutFaults), `${screen} ${state}`).toEqual([]);

@@ -23,7 +23,7 @@ export async function reportFontScale(page, fontScale) {
 
 /** Scales the text on screen, within each element's allowFontScaling and maxFontSizeMultiplier. */
 export function scaleText(page, fontScale) {
-  return page.locator('[dir=auto], input, textarea').evaluateAll((elements, systemScale) => {
+  return page.evaluate(systemScale => {
     // react-native-web drops both props, so they are read from the nearest React ancestors.
     function findScale(fiber) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
@@ -35,6 +35,7 @@ export function scaleText(page, fontScale) {
         : findScale(fiber.return);
     }
 
+    const elements = document.querySelectorAll('[dir=auto], input, textarea');
     const fiberKey = Object.keys(elements[0]).find(key => key.startsWith('__reactFiber'));
     for (const element of elements) {
       const scale = findScale(element[fiberKey]);

@@ -100,6 +100,7 @@ export const sizes = {
   listPaneWidth: 360,
   maxFormWidth: 640,
   maxPageWidth: 1040,
+  stackedLayoutWidth: 280,
   wideLayoutWidth: 768,
 };
 
@@ -112,6 +113,8 @@ export const fontFamilies = {
 };
 
 export const MAX_FONT_SCALE = 2;
+// Headings start large, so they grow less, as the system's own do.
+export const MAX_HEADING_FONT_SCALE = 1.3;
 
 export const typography = {
   hero: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.5 },

@@ -82,18 +82,19 @@ const draftWalk = {
         await app.tapButton('settings:signOut.action');
       },
     }),
-    ...defineScenes('Home', {
-      async contentRecovered(app) {
-        await app.page.reload();
-        await app.waitForText('home:recoveredDrafts');
-      },
-    }),
     ...defineScenes('OfficerUpdateForm', {
       async storageError(app) {
+        await app.closeSheet();
         await openNewUpdate(app);
         await app.page.evaluate(failStorageWrites);
         await app.selectValue('officerUpdates:changeType', 'add');
         await app.waitForText('drafts:saveAgain');
+      },
+    }),
+    ...defineScenes('Home', {
+      async contentRecovered(app) {
+        await app.page.reload();
+        await app.waitForText('home:recoveredDrafts');
       },
     }),
     ...defineScenes('SignIn', {

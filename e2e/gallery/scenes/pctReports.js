@@ -89,7 +89,11 @@ const stateWalk = {
         await app.openFeature('pctReports');
       }),
       ...defineNextPageStates(REPORT_LIST),
-      offlineCopy: app => app.device.setOffline(true),
+      async offlineCopy(app) {
+        await app.refreshQueries();
+        await app.waitUntilIdle();
+        await app.device.setOffline(true);
+      },
     }),
   ],
 };

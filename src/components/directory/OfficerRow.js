@@ -1,5 +1,5 @@
 // An officer, with call and mail buttons. `onOpenSheet` receives the props of an OfficerSheet.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { spacing } from '../../theme/tokens';
 import { getOfficerTitleLabel } from '../../utils/submissionText';
@@ -8,14 +8,14 @@ import {
   listContactMethods,
   openContactApp,
 } from '../contact/contactMethods';
-import { Avatar, IconButton, ListItem } from '../ui';
+import { Avatar, IconButton, ListItem, useEffectiveWidth } from '../ui';
 
-// With less room than this for the avatar and name, the buttons wrap to their own line.
-const MIN_PERSON_WIDTH = 190;
+// A narrower window leaves the buttons' actions to the sheet.
+const MIN_WIDTH_FOR_BUTTONS = 350;
 
 export const OfficerRow = ({ officer, canUpdate, onOpenSheet }) => {
   const { t } = useTranslation('directory');
-  const { fontScale } = useWindowDimensions();
+  const hasButtons = useEffectiveWidth() >= MIN_WIDTH_FOR_BUTTONS;
   const openSheet = () => onOpenSheet({ officer });
 
   // After a failure, the sheet shows the value so that the user can copy it.
@@ -26,39 +26,42 @@ export const OfficerRow = ({ officer, canUpdate, onOpenSheet }) => {
 
   return (
     <View style={styles.row}>
-      <View style={[styles.person, { flexBasis: MIN_PERSON_WIDTH * fontScale }]}>
+      <View style={styles.person}>
         <ListItem
           leading={<Avatar name={officer.personName} />}
           title={officer.personName}
           subtitle={getOfficerTitleLabel(t, officer.title)}
-          hasChevron={false}
+          hasChevron={!hasButtons}
           onPress={openSheet}
         />
       </View>
-      <View style={styles.buttons}>
-        {listContactMethods(officer).map(method => (
-          <IconButton
-            key={method}
-            icon={ICON_BY_CONTACT_METHOD[method]}
-            color="link"
-            label={t(`contact.${method}.action`, { recipient: officer.personName })}
-            onPress={() => contactOfficer(method)}
-          />
-        ))}
-        {canUpdate && (
-          <IconButton
-            icon="more-vertical"
-            label={t('officers.replaceOrRemove', { name: officer.personName })}
-            onPress={openSheet}
-          />
-        )}
-      </View>
+      {hasButtons && (
+        <View style={styles.buttons}>
+          {listContactMethods(officer).map(method => (
+            <IconButton
+              key={method}
+              icon={ICON_BY_CONTACT_METHOD[method]}
+              color="link"
+              label={t(`contact.${method}.action`, { recipient: officer.personName })}
+              onPress={() => contactOfficer(method)}
+            />
+          ))}
+          {canUpdate && (
+            <IconButton
+              icon="more-vertical"
+              label={t('officers.replaceOrRemove', { name: officer.personName })}
+              onPress={openSheet}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  person: { flexGrow: 1, flexShrink: 1 },
-  buttons: { flexDirection: 'row', paddingRight: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  person: { flex: 1 },
+  // The first button's own padding separates it from the name.
+  buttons: { flexDirection: 'row', marginLeft: -spacing.md, paddingRight: spacing.xs },
 });

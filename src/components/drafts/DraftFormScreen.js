@@ -15,7 +15,12 @@ export const DraftFormScreen = ({ title, submissionForm, children }) => {
 
   return (
     <FormProvider {...form}>
-      <ScreenContainer title={title} headerRight={<SaveIndicator autosaver={autosaver} />}>
+      <ScreenContainer
+        title={title}
+        // The banner says that the work is saved.
+        hasOfflineBanner={!hasSaveFailed}
+        headerRight={<SaveIndicator autosaver={autosaver} />}
+      >
         {(hasSaveFailed || submitAction.error) && (
           <View style={styles.alert}>
             <InlineAlert

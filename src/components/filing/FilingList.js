@@ -5,7 +5,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { FILING_FILTERS, filterFilingItems } from '../../services/filingFilters';
 import { QueryView } from '../query/QueryView';
 import { RetryAlert } from '../query/RetryAlert';
-import { EmptyView, GroupedList, InlineAlert, SegmentedControl } from '../ui';
+import { EmptyView, GroupedList, InlineAlert, SegmentedControl, Skeleton } from '../ui';
 import { FilingRow } from './FilingRow';
 import { FilingSummary } from './FilingSummary';
 
@@ -74,5 +74,9 @@ export const FilingList = ({ query, selection }) => {
     );
   };
 
-  return <QueryView query={query}>{renderList}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<Skeleton hasCard />}>
+      {renderList}
+    </QueryView>
+  );
 };

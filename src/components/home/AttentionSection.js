@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDrafts } from '../../hooks/useDrafts';
+import { useDueReports } from '../../hooks/useDueReports';
 import { useSubmissionNavigation } from '../../hooks/useSubmissionNavigation';
 import { ROUTES } from '../../navigation/routes';
 import { getSubmissionTitle } from '../../utils/submissionText';
@@ -12,6 +13,9 @@ export const AttentionSection = ({ submissions }) => {
   const navigation = useNavigation();
   const { editSubmission } = useSubmissionNavigation();
   const pendingCount = useDrafts().drafts.filter(draft => draft.syncState === 'editing').length;
+
+  // DueReportCard already shows this one.
+  const dueReportId = useDueReports().data?.unfiledMonths[0]?.report?.id;
 
   const renderSubmission = submission => {
     const isReturned = submission.status === 'returned';
@@ -29,13 +33,12 @@ export const AttentionSection = ({ submissions }) => {
 
   return (
     <ListSection title={t('attention')} testID="attention-section">
-      {submissions.map(renderSubmission)}
+      {submissions.filter(({ id }) => id !== dueReportId).map(renderSubmission)}
       {pendingCount > 0 && (
         <ListItem
           icon="file"
           title={t('drafts:pendingTitle')}
-          trailing={<CountBadge count={pendingCount} />}
-          hasChevron
+          accessory={<CountBadge count={pendingCount} />}
           onPress={() => navigation.navigate(ROUTES.drafts)}
         />
       )}

@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { countDaysBetween, getMonthStart, getPreviousMonth } from '../../../server/contract/dates';
 import { getDueDate, isReportOwed } from '../../../server/contract/filing';
 import { isFiled } from '../../../server/contract/submissions';
-import { usePermission, useProfile } from '../../context/SessionContext';
-import { useAffiliateReports } from '../../hooks/useAffiliateReports';
-import { useDirectory } from '../../hooks/useDirectory';
-import { useDrafts } from '../../hooks/useDrafts';
+import { usePermission } from '../../context/SessionContext';
+import { useDueReports } from '../../hooks/useDueReports';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRateSchedule } from '../../hooks/useRateSchedule';
 import { useSubmissionNavigation } from '../../hooks/useSubmissionNavigation';
 import { ROUTES } from '../../navigation/routes';
-import { findSignedReport, listUnfiledMonths } from '../../services/reportHistory';
+import { findSignedReport } from '../../services/reportHistory';
 import { getCurrentDate } from '../../utils/calendarDate';
+import { joinTexts } from '../../utils/joinTexts';
 import { getReportTitle } from '../../utils/submissionText';
+import { describeDueDate } from '../filing/filingText';
 import { RetryAlert } from '../query/RetryAlert';
 import { SubmissionStatusLabel } from '../submissions/SubmissionStatusLabel';
-import { AppText, Button, SkeletonRows, StatusLabel } from '../ui';
+import { AppText, Button, InlineAlert, SkeletonRows, StatusLabel } from '../ui';
 import { TaskCard } from './TaskCard';
 
 const DeadlineLabel = ({ dueDate }) => {
@@ -59,28 +58,31 @@ const ReportButton = ({ month, report, draft }) => {
   );
 };
 
-const ReportTask = ({ affiliate, reports, dueDay }) => {
+const ReportTask = ({ affiliate, reports, unfiledMonths, dueDay }) => {
   const { t, i18n } = useTranslation('home');
   const { formatMonthDay } = useFormatters();
-  const { drafts } = useDrafts();
+  const canSign = usePermission('submissions.submit');
   const currentDate = getCurrentDate();
-  const [unfiledMonth, ...laterMonths] = listUnfiledMonths({
-    affiliate,
-    reports,
-    drafts,
-    currentDate,
-  });
+  const [unfiledMonth, ...laterMonths] = unfiledMonths;
 
   if (unfiledMonth) {
     const dueDate = getDueDate(unfiledMonth.month, dueDay);
     return (
       <TaskCard
         title={getReportTitle(i18n, unfiledMonth.month)}
-        subtitle={t(dueDate < currentDate ? 'due.wasDueOn' : 'due.dueOn', {
-          date: formatMonthDay(dueDate),
-        })}
+        subtitle={describeDueDate(i18n, dueDate)}
         status={<DeadlineLabel dueDate={dueDate} />}
       >
+        {canSign && unfiledMonth.report && (
+          <InlineAlert
+            tone="info"
+            icon="edit-3"
+            message={joinTexts(
+              t('readyForSignature'),
+              t('submissions:byAuthor', { name: unfiledMonth.report.authorName }),
+            )}
+          />
+        )}
         <ReportButton {...unfiledMonth} />
         {laterMonths.length > 0 && (
           <AppText variant="secondary" align="center">
@@ -107,26 +109,13 @@ const ReportTask = ({ affiliate, reports, dueDay }) => {
 
 export const DueReportCard = () => {
   const { t } = useTranslation('home');
-  const { affiliateId } = useProfile();
-  const queries = [useDirectory(), useAffiliateReports(affiliateId), useRateSchedule()];
-  const unloadedQueries = queries.filter(query => query.data === undefined);
-  const failedQuery = unloadedQueries.find(query => query.error);
+  const { data, error, refetch } = useDueReports();
 
-  if (failedQuery) {
-    return (
-      <RetryAlert
-        title={t('due.loadFailed')}
-        error={failedQuery.error}
-        onRetry={() => unloadedQueries.forEach(query => query.refetch())}
-      />
-    );
+  if (error) {
+    return <RetryAlert title={t('due.loadFailed')} error={error} onRetry={refetch} />;
   }
-  if (unloadedQueries.length > 0) {
+  if (!data) {
     return <SkeletonRows rowCount={2} />;
   }
-  const [directory, reportPage, rateSchedule] = queries.map(query => query.data);
-  const affiliate = directory.items.find(item => item.id === affiliateId);
-  return affiliate ? (
-    <ReportTask affiliate={affiliate} reports={reportPage.items} dueDay={rateSchedule.dueDay} />
-  ) : null;
+  return data.affiliate ? <ReportTask {...data} /> : null;
 };

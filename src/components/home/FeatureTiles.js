@@ -6,7 +6,7 @@ import { ROUTES } from '../../navigation/routes';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';
 import { ICON_BY_KIND } from '../../utils/submissionText';
-import { AppText, CountBadge, Icon, Touchable } from '../ui';
+import { AppText, CountBadge, Icon, Touchable, useIsStackedLayout } from '../ui';
 
 // `name` is both a key of ROUTES and a translation key.
 const TILES = [
@@ -26,20 +26,25 @@ export const FeatureTiles = ({ attentionItems }) => {
   const styles = useStyles();
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const isStacked = useIsStackedLayout();
   const routeNames = useNavigationState(state => state.routeNames);
 
   return (
     <View style={styles.grid}>
       {TILES.filter(({ name }) => routeNames.includes(ROUTES[name])).map(({ name, icon, kind }) => (
-        <Touchable key={name} onPress={() => navigation.navigate(ROUTES[name])} style={styles.tile}>
+        <Touchable
+          key={name}
+          onPress={() => navigation.navigate(ROUTES[name])}
+          style={[styles.tile, isStacked && styles.rowTile]}
+        >
           <Icon name={icon} size={22} color="link" />
-          <View>
+          <View style={isStacked && styles.rowTexts}>
             <AppText variant="bodySemiBold">{t(`common:features.${name}`)}</AppText>
             <AppText variant="caption" color="onSurfaceVariant">
               {t(`tileHints.${name}`)}
             </AppText>
           </View>
-          <View style={styles.badge}>
+          <View style={!isStacked && styles.badge}>
             <CountBadge count={attentionItems.filter(item => item.kind === kind).length} />
           </View>
         </Touchable>
@@ -60,5 +65,7 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.section,
     backgroundColor: colors.surface,
   },
+  rowTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rowTexts: { flex: 1 },
   badge: { position: 'absolute', top: spacing.md, right: spacing.md },
 }));

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../context/SessionContext';
 import { spacing } from '../../theme/tokens';
-import { getAffiliateLabel } from '../../utils/affiliateText';
 import { joinTexts } from '../../utils/joinTexts';
 import { AppText } from '../ui';
+import { getUserAffiliateLabel } from '../users/userText';
 
 function getDayPeriod(hour) {
   if (hour < 12) {
@@ -24,10 +24,7 @@ export const Greeting = () => {
         {t(`home:greeting.${getDayPeriod(new Date().getHours())}`, { name: firstName })}
       </AppText>
       <AppText variant="secondary">
-        {joinTexts(
-          affiliate ? getAffiliateLabel(t, affiliate) : t('international'),
-          t(`roles.${role}`),
-        )}
+        {joinTexts(getUserAffiliateLabel(t, { affiliate }), t(`roles.${role}`))}
       </AppText>
     </View>
   );

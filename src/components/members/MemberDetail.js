@@ -5,7 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMember } from '../../hooks/useMembers';
 import { useRefresh } from '../../hooks/useRefresh';
 import { QueryView } from '../query/QueryView';
-import { GroupedList, ListItem, ListSection, ValueRow } from '../ui';
+import { GroupedList, ListItem, ListSection, Skeleton, ValueRow } from '../ui';
 import { MemberOverview } from './MemberOverview';
 
 export const MemberDetail = ({ memberId }) => {
@@ -23,7 +23,11 @@ export const MemberDetail = ({ memberId }) => {
   );
 
   return (
-    <QueryView query={query} offlineText={{ title: t('offline') }}>
+    <QueryView
+      query={query}
+      skeleton={<Skeleton hasHeading hasAvatars />}
+      offlineText={{ title: t('offline') }}
+    >
       {member => (
         <GroupedList
           header={<MemberOverview member={member} />}

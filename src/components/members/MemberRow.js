@@ -8,7 +8,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import { getAffiliateLabel } from '../../utils/affiliateText';
 import { getMemberName } from '../../utils/memberText';
-import { AppText, Avatar, Touchable } from '../ui';
+import { AppText, Avatar, Touchable, useIsStackedLayout } from '../ui';
 import { MemberStatusLabel } from './MemberStatusLabel';
 
 export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
@@ -16,6 +16,7 @@ export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
   const { t } = useTranslation('members');
   const { formatShortMonth } = useFormatters();
   const { id, memberNumber, status, paidThrough } = member;
+  const isStacked = useIsStackedLayout();
   const name = getMemberName(member);
   return (
     <Touchable
@@ -23,10 +24,10 @@ export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
       onPress={() => onSelect({ memberId: id })}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <Avatar name={name} />
+      {!isStacked && <Avatar name={name} />}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText variant="bodyMedium" style={styles.name}>
+          <AppText variant="bodyMedium" style={[styles.name, isStacked && styles.stackedName]}>
             {name}
           </AppText>
           <MemberStatusLabel status={status} />
@@ -60,4 +61,5 @@ const useStyles = createStyleHook(colors => ({
     columnGap: spacing.sm,
   },
   name: { flexGrow: 1, flexBasis: '50%' },
+  stackedName: { flexBasis: '100%' },
 }));

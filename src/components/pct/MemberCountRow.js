@@ -1,5 +1,5 @@
 // One category of the PCT form: its rate, its count input and its line total.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { buildPctLine, findLineTotalCents } from '../../services/pctReportForm';
@@ -8,9 +8,13 @@ import { FieldError, TextControl, useFormField } from '../forms';
 import { AppText } from '../ui';
 import { CategoryLabel } from './CategoryLabel';
 
+// At the default text size, the row fits on one line of a 360 dp phone.
+const COUNT_TEXT_WIDTH = 54;
+
 export const MemberCountRow = ({ category, nextCategory, month, rates }) => {
   const { t } = useTranslation('pct');
   const { formatMoney } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const field = useFormField(`memberCounts.${category}`);
   const line = buildPctLine({ category, memberCountText: field.value, month, rates });
   const lineTotalCents = findLineTotalCents(line);
@@ -27,7 +31,7 @@ export const MemberCountRow = ({ category, nextCategory, month, rates }) => {
             placeholder="0"
             selectTextOnFocus
             nextFieldName={nextCategory && `memberCounts.${nextCategory}`}
-            style={styles.countBox}
+            style={{ width: COUNT_TEXT_WIDTH * fontScale + 2 * spacing.md }}
             inputStyle={styles.countInput}
           />
           <AppText variant="bodyMedium" align="right" isTabular style={styles.total}>
@@ -42,15 +46,16 @@ export const MemberCountRow = ({ category, nextCategory, month, rates }) => {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 7 },
-  row: {
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  figures: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    maxWidth: '100%',
   },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  countBox: { width: 84 },
   countInput: { textAlign: 'right' },
   total: { minWidth: 96 },
 });

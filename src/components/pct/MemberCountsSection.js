@@ -26,6 +26,7 @@ export const MemberCountsSection = ({ rates }) => {
   return (
     <>
       <ListSection
+        isInForm
         title={t('members')}
         action={affiliateId && { label: t('fill.action'), onPress: () => setIsSheetOpen(true) }}
       >

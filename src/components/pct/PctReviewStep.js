@@ -59,7 +59,7 @@ export const PctReviewStep = ({ submissionForm, report, totals, onEdit }) => {
           <InlineAlert tone="info" message={t('drafts:officerSignsHint')} />
         )}
       </ScrollContent>
-      <StickyFooter>
+      <StickyFooter hasNarrowStart>
         <Button label={t('common:edit')} variant="secondary" onPress={onEdit} />
         <SubmitButton submissionForm={submissionForm} onInvalid={handleInvalid} />
       </StickyFooter>

@@ -27,10 +27,12 @@ export const RateRow = ({ rate, onDelete }) => {
       title={categoryLabel}
       subtitle={describeMonths()}
       trailing={
-        <View style={styles.trailing}>
-          <AppText variant="bodySemiBold" isTabular>
-            {formatMoney(rateCents)}
-          </AppText>
+        <AppText variant="bodySemiBold" isTabular>
+          {formatMoney(rateCents)}
+        </AppText>
+      }
+      accessory={
+        <View style={styles.deleteButton}>
           <IconButton
             icon="trash-2"
             size={18}
@@ -49,10 +51,5 @@ export const RateRow = ({ rate, onDelete }) => {
 
 const styles = StyleSheet.create({
   // The negative margins keep the button's touch target from enlarging the row.
-  trailing: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginVertical: -spacing.xs,
-    marginRight: -spacing.md,
-  },
+  deleteButton: { marginVertical: -spacing.xs, marginHorizontal: -spacing.md },
 });

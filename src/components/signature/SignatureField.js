@@ -33,6 +33,7 @@ export const SignatureField = ({ rules, statement, getSummary }) => {
 
   return (
     <Section
+      isInForm
       ref={field.containerRef}
       collapsable={false}
       title={t('signature.title')}

@@ -13,7 +13,17 @@ import {
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { FieldError } from '../forms';
-import { AppModal, AppText, Button, Icon, ScreenHeader, StickyFooter, TextButton } from '../ui';
+import {
+  AppModal,
+  AppText,
+  Button,
+  Icon,
+  IconButton,
+  ScreenHeader,
+  StickyFooter,
+  TextButton,
+  useIsStackedLayout,
+} from '../ui';
 import { SignatureImage } from './SignatureImage';
 import { StrokeCanvas } from './StrokeCanvas';
 
@@ -28,6 +38,7 @@ export const SignaturePad = ({ summary, signerLabel, onDone, onCancel }) => {
   const { t } = useTranslation('submissions');
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isStacked = useIsStackedLayout();
   const [path, setPath] = useState('');
   const [isFull, setIsFull] = useState(false);
 
@@ -62,12 +73,16 @@ export const SignaturePad = ({ summary, signerLabel, onDone, onCancel }) => {
         <ScreenHeader
           title={t('signature.title')}
           left={
-            <TextButton
-              label={t('ui:cancel')}
-              variant="bodyMedium"
-              onPress={onCancel}
-              style={styles.cancelButton}
-            />
+            isStacked ? (
+              <IconButton icon="x" size={26} label={t('ui:cancel')} onPress={onCancel} />
+            ) : (
+              <TextButton
+                label={t('ui:cancel')}
+                variant="bodyMedium"
+                onPress={onCancel}
+                style={styles.cancelButton}
+              />
+            )
           }
         />
         <View style={styles.body}>
@@ -83,7 +98,12 @@ export const SignaturePad = ({ summary, signerLabel, onDone, onCancel }) => {
           </View>
           <View style={[styles.pad, { width: padWidth, height: padWidth / ASPECT_RATIO }]}>
             <View style={styles.baseline}>
-              <AppText variant="caption" color="signatureCaption" numberOfLines={1}>
+              <AppText
+                variant="caption"
+                color="signatureCaption"
+                numberOfLines={1}
+                allowFontScaling={false}
+              >
                 {signerLabel}
               </AppText>
             </View>

@@ -1,7 +1,7 @@
 // Text in one of the typography variants. `color` is the name of a color token.
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { MAX_FONT_SCALE, typography } from '../../theme/tokens';
+import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE, typography } from '../../theme/tokens';
 
 const DEFAULT_COLOR_BY_VARIANT = {
   label: 'onSurfaceVariant',
@@ -9,6 +9,8 @@ const DEFAULT_COLOR_BY_VARIANT = {
   secondaryMedium: 'onSurfaceVariant',
   caption: 'onSurfaceMuted',
 };
+
+const HEADING_VARIANTS = ['hero', 'display', 'metric'];
 
 export const AppText = ({
   variant = 'body',
@@ -21,7 +23,9 @@ export const AppText = ({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        HEADING_VARIANTS.includes(variant) ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[
         styles[variant],
         { color: colors[color], textAlign: align },

@@ -3,10 +3,18 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
-export const ButtonRow = ({ isRightAligned = false, children }) => (
+/** With `hasNarrowStart`, the first button leaves the spare width to the others. */
+export const ButtonRow = ({ isRightAligned = false, hasNarrowStart = false, children }) => (
   <View style={styles.row}>
-    {Children.toArray(children).map(child => (
-      <View key={child.key} style={[styles.cell, isRightAligned ? styles.fixed : styles.stretched]}>
+    {Children.toArray(children).map((child, index) => (
+      <View
+        key={child.key}
+        style={[
+          styles.cell,
+          isRightAligned ? styles.fixed : styles.stretched,
+          hasNarrowStart && index > 0 && styles.wide,
+        ]}
+      >
         {child}
       </View>
     ))}
@@ -24,5 +32,7 @@ const styles = StyleSheet.create({
   },
   cell: { maxWidth: '100%' },
   fixed: { minWidth: 160 },
-  stretched: { flexGrow: 1, minWidth: 104 },
+  stretched: { flexGrow: 1 },
+  // The first button still grows, so that it fills its line when the buttons stack.
+  wide: { flexGrow: 100 },
 });

@@ -4,10 +4,13 @@ import { useTheme } from 'react-native-paper';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 
+// The container colors are too pale to show on the gray background.
+const TINT_ALPHA_HEX = '22';
+
 export const IconCircle = ({ icon, tone = 'neutral', isLoading = false }) => {
   const { colors } = useTheme();
   return (
-    <View style={[styles.circle, { backgroundColor: colors[`${tone}Container`] }]}>
+    <View style={[styles.circle, { backgroundColor: colors[tone] + TINT_ALPHA_HEX }]}>
       {isLoading ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />
       ) : (

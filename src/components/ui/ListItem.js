@@ -1,10 +1,16 @@
 // One row. `trailing` moves below the title when large text leaves no room beside it.
-import { View } from 'react-native';
+// `accessory` (a badge, check mark or icon button) always stays at the end. `leading` is
+// decorative, so it gives up its room to large text.
+import { useWindowDimensions, View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsStackedLayout } from './PaneContext';
 import { Touchable } from './Touchable';
+
+// Room for the longest word of a title, at the default text size.
+const MIN_TEXTS_WIDTH = 120;
 
 export const ListItem = ({
   isDestructive = false,
@@ -16,18 +22,21 @@ export const ListItem = ({
   iconColor = isDestructive ? 'error' : undefined,
   leading,
   trailing,
+  accessory,
   isSelected = false,
   onPress,
   hasChevron = Boolean(onPress) && !trailing && !isDestructive,
   ...containerProps
 }) => {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsStackedLayout();
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       {icon && <Icon name={icon} color={isSelected ? 'link' : iconColor} />}
-      <View style={styles.body}>
-        <View style={styles.texts}>
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <View style={!isStacked && [styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
           <AppText variant="bodyMedium" color={titleColor}>
             {title}
           </AppText>
@@ -37,8 +46,9 @@ export const ListItem = ({
             </AppText>
           )}
         </View>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {trailing && <View style={!isStacked && styles.trailing}>{trailing}</View>}
       </View>
+      {accessory}
       {hasChevron && <Icon name="chevron-right" size={18} color="onSurfaceMuted" />}
     </>
   );
@@ -77,9 +87,9 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
+  stackedBody: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '100%' },
 }));

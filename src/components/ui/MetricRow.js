@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { useIsStackedLayout } from './PaneContext';
 
 export const MetricRow = ({ metrics }) => {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   return (
     <View style={styles.row}>
       {metrics.map(({ label, value, color }) => (
-        <View key={label} accessible style={styles.metric}>
+        <View key={label} accessible style={[styles.metric, isStacked && styles.halfMetric]}>
           <AppText variant="metric" color={color} isTabular>
             {value}
           </AppText>
@@ -40,4 +42,5 @@ const useStyles = createStyleHook(colors => ({
     borderLeftWidth: 1,
     borderLeftColor: colors.outlineVariant,
   },
+  halfMetric: { minWidth: '50%' },
 }));

@@ -17,7 +17,7 @@ export const OptionSheet = ({ title, searchBar, options, value, emptyView, onCha
       aria-checked={option.value === value}
       title={option.label}
       subtitle={option.description}
-      trailing={option.value === value && <Icon name="check" color="link" />}
+      accessory={option.value === value && <Icon name="check" color="link" />}
       hasChevron={false}
       onPress={() => {
         onChange(option.value);
@@ -30,6 +30,8 @@ export const OptionSheet = ({ title, searchBar, options, value, emptyView, onCha
     <BottomSheet title={title} isScrollable={false} onClose={onClose}>
       {searchBar && <View style={styles.searchBar}>{searchBar}</View>}
       <FlatList
+        role="radiogroup"
+        aria-label={title}
         data={options}
         extraData={value}
         keyExtractor={option => String(option.value)}

@@ -9,6 +9,7 @@ import { ScreenHeader } from './ScreenHeader';
 export const ScreenContainer = ({
   title,
   hasHeader = true,
+  hasOfflineBanner = true,
   headerLeft = <BackButton />,
   headerRight,
   headerAccessory,
@@ -32,7 +33,7 @@ export const ScreenContainer = ({
       ) : (
         <View style={{ height: insets.top }} />
       )}
-      <OfflineBanner />
+      {hasOfflineBanner && <OfflineBanner />}
       <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         {children}
       </View>

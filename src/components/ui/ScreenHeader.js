@@ -2,12 +2,15 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
-import { sizes, spacing } from '../../theme/tokens';
+import { MAX_HEADING_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { useIsStackedLayout } from './PaneContext';
 
 export const ScreenHeader = ({ title, left, right, accessory }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // In a stacked layout, `right` is only an icon.
+  const hasWideRight = !useIsStackedLayout() && Boolean(right);
   return (
     <View
       style={[
@@ -18,7 +21,13 @@ export const ScreenHeader = ({ title, left, right, accessory }) => {
       {title ? (
         <View style={styles.bar}>
           <View style={styles.left}>{left}</View>
-          <AppText variant="title" role="heading" align="center" style={styles.title}>
+          <AppText
+            variant="title"
+            role="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            style={[styles.title, hasWideRight && styles.narrowTitle]}
+          >
             {title}
           </AppText>
           <View style={styles.right}>{right}</View>
@@ -44,7 +53,8 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.xs,
   },
   left: { flex: 1, alignItems: 'flex-start' },
-  title: { maxWidth: '50%', paddingVertical: spacing.xs },
+  title: { maxWidth: '70%', paddingVertical: spacing.xs },
+  narrowTitle: { maxWidth: '50%' },
   right: { flex: 1, alignItems: 'flex-end' },
   accessory: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

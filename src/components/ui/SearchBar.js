@@ -8,18 +8,21 @@ import { radii, spacing } from '../../theme/tokens';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useIsStackedLayout } from './PaneContext';
 
 export const SearchBar = ({ label, value, onChangeText }) => {
   const styles = useStyles();
   const { t } = useTranslation('ui');
   const { colors } = useTheme();
+  const isStacked = useIsStackedLayout();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, value === '' && styles.emptyBar]}>
       <Icon name="search" size={18} />
       <AppTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        // A placeholder cannot wrap.
+        placeholder={isStacked ? t('search') : label}
         placeholderTextColor={colors.onSurfaceVariant}
         value={value}
         onChangeText={onChangeText}
@@ -45,4 +48,5 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
+  emptyBar: { paddingRight: spacing.sm },
 }));

@@ -1,13 +1,14 @@
 // Content under a small heading. `action` ({ label, onPress }) appears beside the heading.
+// `isInForm` lines the heading up with the labels of the fields around it.
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
 
-export const Section = ({ title, action, style, children, ...viewProps }) => (
+export const Section = ({ title, action, isInForm = false, style, children, ...viewProps }) => (
   <View style={[Boolean(title) && styles.titledSection, style]} {...viewProps}>
     {Boolean(title) && (
-      <View style={styles.header}>
+      <View style={[styles.header, isInForm && styles.formHeader]}>
         <AppText variant="label" role="heading" style={styles.title}>
           {title}
         </AppText>
@@ -29,6 +30,7 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
-  action: { maxWidth: '55%' },
+  formHeader: { paddingHorizontal: 0 },
+  title: { flex: 1, paddingVertical: spacing.md },
+  action: { maxWidth: '62%' },
 });

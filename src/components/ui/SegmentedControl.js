@@ -18,7 +18,7 @@ export const SegmentedControl = ({ label, options, value, onChange, style }) => 
             aria-checked={isSelected}
             feedback="dim"
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, options.length < 4 && styles.evenSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <AppText
@@ -43,12 +43,13 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
-  segment: { flexGrow: 1, minWidth: '25%', maxWidth: '100%', padding: 3 },
+  segment: { flexGrow: 1, maxWidth: '100%', padding: 3 },
+  // Four French labels fit on a small phone only at their own widths.
+  evenSegment: { minWidth: '28%' },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.control - 2,
   },
   selectedThumb: { backgroundColor: colors.surface, boxShadow: '0 1px 2px rgba(16, 24, 40, 0.16)' },

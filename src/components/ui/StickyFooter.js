@@ -6,16 +6,19 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { sizes, spacing } from '../../theme/tokens';
 import { ButtonRow } from './ButtonRow';
 import { InlineAlert } from './InlineAlert';
-import { PaneContext } from './PaneContext';
+import { PaneContext, useIsWideDetailPane } from './PaneContext';
 
-export const StickyFooter = ({ errorMessage, children }) => {
+export const StickyFooter = ({ errorMessage, hasNarrowStart, children }) => {
   const styles = useStyles();
   const isInDetailPane = useContext(PaneContext) === 'detail';
+  const isWide = useIsWideDetailPane();
   return (
     <View style={[styles.footer, { paddingBottom: useBottomInset() }]}>
       <View style={[styles.content, isInDetailPane && styles.paneContent]}>
         {Boolean(errorMessage) && <InlineAlert tone="error" message={errorMessage} />}
-        <ButtonRow isRightAligned={isInDetailPane}>{children}</ButtonRow>
+        <ButtonRow isRightAligned={isWide} hasNarrowStart={hasNarrowStart}>
+          {children}
+        </ButtonRow>
       </View>
     </View>
   );

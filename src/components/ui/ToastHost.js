@@ -1,5 +1,5 @@
 // Draws the messages of showToast. Render it once, above the navigator.
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -12,10 +12,11 @@ const FOOTER_CLEARANCE = 88;
 export const ToastHost = () => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxWidth = Math.min(sizes.maxFormWidth, useWindowDimensions().width - 2 * spacing.lg);
 
   const renderToast = ({ type, text1, isVisible }) =>
     isVisible && (
-      <View style={styles.toast}>
+      <View style={[styles.toast, { maxWidth }]}>
         <Icon
           name={type === 'error' ? 'alert-circle' : 'check-circle'}
           size={18}
@@ -41,8 +42,6 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: sizes.maxFormWidth,
-    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,

@@ -24,7 +24,7 @@ export const Touchable = ({ feedback = 'highlight', style, onPress, ...pressable
         styles.target,
         style,
         pressed && styles[feedback],
-        pressableProps.disabled && styles.dim,
+        pressableProps.disabled && !pressableProps['aria-busy'] && styles.dim,
       ]}
       {...pressableProps}
     />

@@ -7,13 +7,15 @@ import { Touchable } from './Touchable';
 export const ValueRow = ({ label, value, isTabular, onPress }) => {
   const content = (
     <>
-      <AppText color="onSurfaceVariant">{label}</AppText>
+      <AppText color="onSurfaceVariant" style={styles.text}>
+        {label}
+      </AppText>
       <AppText
         variant="bodyMedium"
         color={onPress ? 'link' : 'onSurface'}
         selectable={!onPress}
         isTabular={isTabular}
-        style={styles.value}
+        style={styles.text}
       >
         {value}
       </AppText>
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  value: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });

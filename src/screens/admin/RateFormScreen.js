@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/query/QueryView';
 import { RateForm } from '../../components/rates/RateForm';
-import { ScreenContainer } from '../../components/ui';
+import { ScreenContainer, SkeletonForm } from '../../components/ui';
 import { useRateCoverage } from '../../hooks/useRateSchedule';
 
 export const RateFormScreen = ({ navigation }) => {
@@ -13,7 +13,7 @@ export const RateFormScreen = ({ navigation }) => {
 
   return (
     <ScreenContainer title={t('form.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
         {({ rates, monthWithoutRates }) => (
           <RateForm rates={rates} monthWithoutRates={monthWithoutRates} onSaved={closeScreen} />
         )}

@@ -13,6 +13,7 @@ import {
   ScreenContainer,
   ScrollContent,
   TextButton,
+  useIsStackedLayout,
 } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -22,6 +23,7 @@ import { spacing } from '../../theme/tokens';
 
 export const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation('auth');
+  const isStacked = useIsStackedLayout();
   const { sessionService } = useServices();
   const { lastUser, signOutReason } = useStore(sessionService.store);
   const { form, submitAction } = useSchemaForm({
@@ -39,9 +41,11 @@ export const SignInScreen = ({ navigation }) => {
           <AppText variant="display" role="heading" align="center" style={styles.title}>
             {t('title')}
           </AppText>
-          <AppText color="onSurfaceVariant" align="center">
-            {t('subtitle')}
-          </AppText>
+          {!isStacked && (
+            <AppText color="onSurfaceVariant" align="center">
+              {t('subtitle')}
+            </AppText>
+          )}
         </View>
         {lastUser && <SignOutNotice userId={lastUser.id} reason={error ? null : signOutReason} />}
         <FormProvider {...form}>

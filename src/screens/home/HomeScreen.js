@@ -14,7 +14,7 @@ import { useAttentionItems } from '../../hooks/useAttentionItems';
 import { useDirectory } from '../../hooks/useDirectory';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useRateSchedule } from '../../hooks/useRateSchedule';
-import { useRefocusEffect } from '../../hooks/useRefocusEffect';
+import { useRefresh } from '../../hooks/useRefresh';
 import { sizes, spacing } from '../../theme/tokens';
 
 export const HomeScreen = () => {
@@ -27,8 +27,14 @@ export const HomeScreen = () => {
   useRateSchedule();
 
   // Home is the bottom of the stack, so the active queries are its own.
-  const refreshHome = () => queryClient.refetchQueries({ type: 'active' });
-  useRefocusEffect(refreshHome);
+  const refreshHome = useRefresh({
+    isEnabled: true,
+    refetch: () =>
+      queryClient.refetchQueries({ type: 'active' }, { throwOnError: true }).then(
+        () => ({ error: null }),
+        error => ({ error }),
+      ),
+  });
 
   return (
     <ScreenContainer headerLeft={<BrandTitle />}>

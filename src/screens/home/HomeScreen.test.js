@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
-import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, RefreshControl } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, typeText } from '../../../test/support/interactions';
 import { signAndSubmitReport } from '../../../test/support/pctSteps';
 import {
@@ -105,6 +105,28 @@ test('tells an officer about a staff draft', async () => {
   expect(await screen.findByRole('button', { name: 'Add Auditor' })).toHaveTextContent(
     /Ready for your signature/,
   );
+});
+
+test('shows a staff draft of the due report once', async () => {
+  mockServer.addSubmission('staff', 'pct_report', { month: '2026-05-01' });
+
+  await launchApp('officer');
+
+  expect(await screen.findByText('Ready for your signature · by Sam Patel')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Monthly PCT' })).toHaveTextContent(/1$/),
+  );
+  expect(screen.getAllByText('May PCT report')).toHaveLength(1);
+});
+
+test('says why pulling down failed to refresh', async () => {
+  await launchApp('officer');
+  await screen.findByText('Start report');
+  mockServer.setFailure('server_error');
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
 });
 
 test('lists the pending drafts', async () => {

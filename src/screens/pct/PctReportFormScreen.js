@@ -7,7 +7,7 @@ import { DraftFormScreen } from '../../components/drafts/DraftFormScreen';
 import { PctEditStep } from '../../components/pct/PctEditStep';
 import { PctReviewStep } from '../../components/pct/PctReviewStep';
 import { QueryView } from '../../components/query/QueryView';
-import { ScreenContainer } from '../../components/ui';
+import { ScreenContainer, SkeletonForm } from '../../components/ui';
 import { useProfile } from '../../context/SessionContext';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -76,7 +76,7 @@ export const PctReportFormScreen = ({ route }) => {
   if (!ratesQuery.data) {
     return (
       <ScreenContainer title={t('kind.pct_report')}>
-        <QueryView query={ratesQuery} />
+        <QueryView query={ratesQuery} skeleton={<SkeletonForm />} />
       </ScreenContainer>
     );
   }

@@ -5,7 +5,7 @@ import { AffiliateFilterChip } from '../../components/affiliates/AffiliateFilter
 import { MemberTrendChart } from '../../components/pct/MemberTrendChart';
 import { PctReportRow } from '../../components/pct/PctReportRow';
 import { SubmissionListView } from '../../components/submissions/SubmissionListView';
-import { FilterChipRow } from '../../components/ui';
+import { FilterChipRow, Skeleton } from '../../components/ui';
 import { usePermission, useProfile } from '../../context/SessionContext';
 import { useAffiliateReports } from '../../hooks/useAffiliateReports';
 import { buildMemberTrend } from '../../services/reportHistory';
@@ -34,6 +34,7 @@ export const PctReportsScreen = () => {
         )
       }
       header={trend.length > 0 && <MemberTrendChart trend={trend} />}
+      skeleton={<Skeleton hasCard={affiliateId !== null} />}
       Row={PctReportRow}
       compareEntries={(a, b) => getEntryMonth(b).localeCompare(getEntryMonth(a))}
       getGroupTitle={entry => getEntryMonth(entry).slice(0, 4)}
