@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   countInput: { textAlign: 'right' },
-  total: { minWidth: 96 },
+  total: { minWidth: 92 },
 });
