@@ -7,13 +7,20 @@ const DEBOUNCE_MS = 600;
 
 /** Runs in the page. Resolves once transitions have ended and the DOM has stopped changing. */
 async function waitForStableDom() {
-  const waitForFrame = () => new Promise(requestAnimationFrame);
+  // The fake clock replaces requestAnimationFrame, but a new observer reports on a real frame.
+  const waitForFrame = () =>
+    new Promise(resolve => {
+      new ResizeObserver((entries, resizeObserver) => {
+        resizeObserver.disconnect();
+        setTimeout(resolve);
+      }).observe(document.body);
+    });
   let stableFrameCount = 0;
   const observer = new MutationObserver(() => {
     stableFrameCount = 0;
   });
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-  while (stableFrameCount < 6) {
+  while (stableFrameCount < 4) {
     document
       .getAnimations()
       .filter(animation => animation.effect.getTiming().iterations !== Infinity)
@@ -44,6 +51,12 @@ export class SceneDriver {
       await this.page.evaluate(waitForStableDom);
       expect(this.api.activeRequests.size).toBe(0);
     }).toPass({ intervals: [50] });
+  }
+
+  async changeDisplay({ viewport = this.page.viewportSize(), colorScheme = 'light' }) {
+    await this.page.setViewportSize(viewport);
+    await this.page.emulateMedia({ colorScheme });
+    await this.page.evaluate(waitForStableDom);
   }
 
   waitForText(key) {

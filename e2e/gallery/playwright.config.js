@@ -1,11 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../playwright.config.js';
-import { VARIANTS } from './variants.js';
+import { PROJECTS } from './variants.js';
 
 export default defineConfig({
   ...baseConfig,
   testIgnore: [],
   outputDir: '../../test-results',
   globalSetup: '../support/globalSetup.js',
-  projects: VARIANTS,
+  projects: PROJECTS,
 });

@@ -59,5 +59,12 @@ export const SelectField = ({ name, dependentFields, label, hint, options, onVal
 
 const styles = StyleSheet.create({
   // The dropdown takes the touches over the styled box. TalkBack would skip it at opacity 0.
-  dropdown: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  dropdown: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    color: 'transparent',
+    backgroundColor: 'transparent',
+    opacity: 0.01,
+  },
 });

@@ -20,7 +20,7 @@ export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
   const name = getMemberName(member);
   return (
     <Touchable
-      accessibilityState={{ selected: isSelected }}
+      aria-selected={isSelected || undefined}
       onPress={() => onSelect({ memberId: id })}
       style={[styles.row, isSelected && styles.selectedRow]}
     >

@@ -1,4 +1,5 @@
 // Shows a filter's value and opens its options. FilterChipRow lays out several.
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';
@@ -8,11 +9,12 @@ import { Touchable } from './Touchable';
 
 export const FilterChip = ({ label, isActive = false, ...touchableProps }) => {
   const styles = useStyles();
+  const { t } = useTranslation('ui');
   const color = isActive ? 'link' : 'onSurfaceVariant';
   return (
     <Touchable
       feedback="dim"
-      accessibilityState={{ selected: isActive }}
+      accessibilityHint={isActive ? t('filterApplied') : undefined}
       style={styles.target}
       {...touchableProps}
     >

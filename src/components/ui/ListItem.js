@@ -63,7 +63,7 @@ export const ListItem = ({
   return (
     <Touchable
       onPress={onPress}
-      accessibilityState={{ selected: isSelected }}
+      aria-selected={isSelected || undefined}
       style={[styles.row, isSelected && styles.selected]}
       {...containerProps}
     >

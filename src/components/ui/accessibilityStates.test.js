@@ -19,7 +19,6 @@ test.each([
   ['a loading Button', 'busy', 'Save', <Button label="Save" isLoading />],
   ['a disabled Button', 'disabled', 'Save', <Button label="Save" disabled />],
   ['a loading IconButton', 'busy', 'Share', <IconButton icon="share" label="Share" isLoading />],
-  ['an active FilterChip', 'selected', 'Retired', <FilterChip label="Retired" isActive />],
   ['the open ListItem', 'selected', 'May', <ListItem title="May" isSelected onPress={() => {}} />],
 ])('%s is %s on its native view', (description, state, name, element) => {
   renderInScreen(element);
@@ -36,4 +35,10 @@ test.each([
   renderInScreen(element);
 
   expect(screen.getByRole('radio', { name }).props.accessibilityState[state]).toBe(true);
+});
+
+test('an active FilterChip says that its filter is applied', () => {
+  renderInScreen(<FilterChip label="Retired" isActive />);
+
+  expect(screen.getByHintText('Filter applied')).toHaveTextContent(/Retired/);
 });
