@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES } from '../../server/contract/enums';
+import { getFormatters } from '../../server/contract/formatters';
 import en from '../locales/en';
 import es from '../locales/es';
 import fr from '../locales/fr';
@@ -26,3 +27,8 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would corrupt names such as O'Brien.
   interpolation: { escapeValue: false },
 });
+
+// The built-in format would write 12.500 in Spanish, beside amounts such as $12,500.00.
+i18n.services.formatter.add('number', (value, language) =>
+  getFormatters(language).formatInteger(value),
+);
