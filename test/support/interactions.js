@@ -1,7 +1,7 @@
 // What a user does on a rendered screen.
 import { Dimensions, Platform } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
@@ -11,11 +11,17 @@ export function resizeWindow(size) {
   act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
 }
 
-/** Presses the last match, which is in the open sheet if there is one. */
+/** Presses the last match once it is enabled. That match is in the open sheet if there is one. */
 export async function pressButton(name, role = 'button') {
-  const buttons = await screen.findAllByRole(role, { name });
+  const button = await waitFor(() => {
+    const lastMatch = screen.queryAllByRole(role, { name }).at(-1);
+    if (!lastMatch || lastMatch.props.accessibilityState?.disabled) {
+      throw new Error(`No enabled element has role=${role}, name=${name}`);
+    }
+    return lastMatch;
+  });
   await act(async () => {
-    fireEvent.press(buttons.at(-1));
+    fireEvent.press(button);
   });
 }
 

@@ -230,7 +230,7 @@ describe('with a report for April', () => {
     await pressButton('Review');
 
     expect(screen.getByText('Full: from 120 to 1,200')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled());
   });
 
   test('warns that April is taken', async () => {
