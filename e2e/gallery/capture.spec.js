@@ -22,12 +22,14 @@ function measureHiddenHeight() {
   return Math.max(0, ...hiddenHeights);
 }
 
-async function captureFullHeight(page, imagePath) {
-  const viewport = page.viewportSize();
+async function captureFullHeight({ app, variant, fontScale, imagePath }) {
+  const { page } = app;
+  const { viewport } = variant;
   const hiddenHeight = await page.evaluate(measureHiddenHeight);
   if (hiddenHeight > 0) {
     const height = Math.min(viewport.height + hiddenHeight, MAX_IMAGE_HEIGHT);
-    await page.setViewportSize({ ...viewport, height });
+    await app.changeDisplay({ ...variant, viewport: { ...viewport, height } });
+    await scaleText(page, fontScale);
     await page.screenshot({ path: imagePath });
     await page.setViewportSize(viewport);
   }
@@ -48,14 +50,15 @@ for (const walk of WALKS) {
       await emulateYogaText(page);
       await scaleText(page, fontScale);
       for (const [index, variantName] of variantNames.entries()) {
+        const variant = variants[variantName];
         if (index > 0) {
-          await app.changeDisplay(variants[variantName]);
+          await app.changeDisplay(variant);
         }
         const basePath = path.join(OUTPUT_DIRECTORY, variantName, `${screen}-${state}`);
         await page.screenshot({ path: `${basePath}.png` });
         expect.soft(await page.evaluate(listLayoutFaults), basePath).toEqual([]);
         if (state.startsWith('content')) {
-          await captureFullHeight(page, `${basePath}-full.png`);
+          await captureFullHeight({ app, variant, fontScale, imagePath: `${basePath}-full.png` });
         }
       }
       // The next scene starts in the variant that this one ended in.

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { sizes, spacing } from '../../theme/tokens';
 import { formatPhoneNumber } from '../../utils/contactValues';
-import { AppText, Icon, Touchable, useIsStackedLayout } from '../ui';
+import { AppText, Icon, Touchable } from '../ui';
 import { ICON_BY_CONTACT_METHOD, openContactApp } from './contactMethods';
 
 // Without an onLongPress handler, the long press that selects the text also fires onPress.
@@ -14,7 +14,6 @@ function ignoreLongPress() {}
 
 export const ContactRow = ({ method, value }) => {
   const { t } = useTranslation('directory');
-  const isStacked = useIsStackedLayout();
   const openAction = useAsyncAction(() => openContactApp(method, value));
   const valueText = method === 'phone' ? formatPhoneNumber(t, value) : value;
   const failureMessage = openAction.error && t(`contact.${method}.failed`);
@@ -27,10 +26,9 @@ export const ContactRow = ({ method, value }) => {
       onLongPress={ignoreLongPress}
       style={styles.row}
     >
-      {/* An e-mail address has no space to wrap at, so it needs the whole width. */}
-      {!isStacked && <Icon name={ICON_BY_CONTACT_METHOD[method]} />}
+      <Icon name={ICON_BY_CONTACT_METHOD[method]} />
       <View style={styles.texts}>
-        <AppText selectable variant={isStacked ? 'secondaryMedium' : 'bodyMedium'} color="link">
+        <AppText selectable variant="bodyMedium" color="link">
           {valueText}
         </AppText>
         {failureMessage && (

@@ -52,5 +52,8 @@ const useStyles = createStyleHook(colors => ({
     padding: spacing.xs,
     borderRadius: radii.control - 2,
   },
-  selectedThumb: { backgroundColor: colors.surface, boxShadow: '0 1px 2px rgba(16, 24, 40, 0.16)' },
+  selectedThumb: {
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 1px 2px rgba(16, 24, 40, 0.16)',
+  },
 }));

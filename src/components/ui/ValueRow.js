@@ -2,9 +2,11 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { useIsStackedLayout } from './PaneContext';
 import { Touchable } from './Touchable';
 
 export const ValueRow = ({ label, value, isTabular, onPress }) => {
+  const style = [styles.row, !useIsStackedLayout() && styles.sideBySide];
   const content = (
     <>
       <AppText color="onSurfaceVariant" style={styles.text}>
@@ -22,24 +24,26 @@ export const ValueRow = ({ label, value, isTabular, onPress }) => {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.row}>
+    <View accessible style={style}>
       {content}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
+  sideBySide: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.lg,
+  },
+  row: {
     rowGap: 2,
     minHeight: sizes.row,
     paddingHorizontal: spacing.lg,
