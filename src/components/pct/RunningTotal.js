@@ -5,15 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { findPctTotals } from '../../services/pctReportForm';
 import { joinTexts } from '../../utils/joinTexts';
 import { formatReportTotal } from '../../utils/submissionText';
-import { AppText } from '../ui';
+import { AppText, useIsStackedLayout } from '../ui';
 
 export const RunningTotal = ({ rules }) => {
   const { t, i18n } = useTranslation('pct');
+  // With large text, the count would push the footer's button onto a second line.
+  const hasRoomForCount = !useIsStackedLayout();
   const totals = findPctTotals(rules.buildContent(useWatch()));
   return (
     <View accessible>
       <AppText variant="caption">
-        {joinTexts(t('total'), totals && t('memberCount', { count: totals.memberCount }))}
+        {joinTexts(
+          t('total'),
+          totals && hasRoomForCount && t('memberCount', { count: totals.memberCount }),
+        )}
       </AppText>
       <AppText variant="metric" testID="pct-total">
         {totals ? formatReportTotal(i18n, totals.totalCents) : '—'}
