@@ -139,7 +139,7 @@ test('a report goes from a staff draft, through a crash and a return, to accepta
 
   const officer = await openDevice('officer');
   await test.step('the officer edits it offline and the app is force-closed', async () => {
-    await officer.tapButton(reportTitle);
+    await officer.tapButton('Review and sign');
     await expect(officer.getInput('Full members')).toHaveValue('100');
     await officer.setOffline(true);
     await officer.getInput('Full members').fill('120');
