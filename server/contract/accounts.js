@@ -13,7 +13,7 @@ const existingPasswordSchema = v.pipe(
   v.maxLength(MAX_PASSWORD_LENGTH, 'too_long'),
 );
 
-export const newPasswordSchema = v.pipe(
+const newPasswordSchema = v.pipe(
   v.string(),
   v.minLength(MIN_PASSWORD_LENGTH, 'password_length'),
   v.maxLength(MAX_PASSWORD_LENGTH, 'password_length'),

@@ -8,7 +8,7 @@ function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export function replaceDatabaseName(databaseUrl, databaseName) {
+function replaceDatabaseName(databaseUrl, databaseName) {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;

@@ -3,12 +3,8 @@ import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 import { emailSchema, nameSchema } from '../../contract/fields.js';
 import { collectFieldErrors, FIELD_MESSAGES } from '../../contract/validation.js';
-import { loadEnvironment, parseConfig } from '../config.js';
-import { createContext } from '../context.js';
-import { openDatabase } from '../db/database.js';
-import { assertDatabaseMigrated } from '../db/migrations.js';
 import { issueAdminLink } from '../features/users/adminSetup.service.js';
-import { createLogger } from '../logger.js';
+import { runWithCommandContext } from './commandContext.js';
 import { CommandError, runCommand } from './runCommand.js';
 
 const optionsSchema = v.object({ email: emailSchema, name: nameSchema });
@@ -30,14 +26,9 @@ function parseOptions() {
 
 await runCommand(async () => {
   const { email, name } = parseOptions();
-  const config = parseConfig(loadEnvironment());
-  await assertDatabaseMigrated(config.databaseUrl);
-  const logger = createLogger();
-  const db = openDatabase(config.databaseUrl, logger);
-  const context = createContext({ db, config, logger });
-
-  const { isNewUser, url } = await issueAdminLink(context, { email, fullName: name });
+  const { isNewUser, url } = await runWithCommandContext(context =>
+    issueAdminLink(context, { email, fullName: name }),
+  );
   console.log(isNewUser ? `Created the admin ${email}.` : `The admin ${email} already exists.`);
   console.log(`Set the password with this single-use link:\n${url}`);
-  await db.$client.end();
 });

@@ -1,15 +1,11 @@
 // npm run db:import -- KIND FILE [--dry-run] [--date-order mdy|dmy]
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { loadEnvironment, parseConfig } from '../config.js';
-import { createContext } from '../context.js';
-import { openDatabase } from '../db/database.js';
-import { assertDatabaseMigrated } from '../db/migrations.js';
 import { DATE_ORDERS } from '../features/imports/cells/dates.js';
 import { formatCount } from '../features/imports/counts.js';
 import { importFile } from '../features/imports/imports.service.js';
 import { IMPORT_KIND_BY_NAME } from '../features/imports/kinds/index.js';
-import { createLogger } from '../logger.js';
+import { runWithCommandContext } from './commandContext.js';
 import { CommandError, runCommand } from './runCommand.js';
 
 const USAGE = 'Usage: npm run db:import -- KIND FILE [--dry-run] [--date-order mdy|dmy]';
@@ -65,13 +61,6 @@ function printResult({ insertedCount, updatedCount, unchangedCount, skippedRows 
 
 await runCommand(async () => {
   const options = { ...parseOptions(), reportProgress: printProgress };
-  const config = parseConfig(loadEnvironment());
-  await assertDatabaseMigrated(config.databaseUrl);
-  const logger = createLogger();
-  const db = openDatabase(config.databaseUrl, logger);
-  try {
-    printResult(await importFile(createContext({ db, config, logger }), options), options.isDryRun);
-  } finally {
-    await db.$client.end();
-  }
+  const result = await runWithCommandContext(context => importFile(context, options));
+  printResult(result, options.isDryRun);
 });

@@ -12,12 +12,12 @@ export function lockAffiliates({ db }) {
 }
 
 async function assertNumberAvailable({ db }, { id, type, number }) {
-  const [existing] = await db
+  const [existingAffiliate] = await db
     .select({ id: affiliates.id })
     .from(affiliates)
     .where(and(eq(affiliates.type, type), eq(affiliates.number, number)));
-  if (existing && existing.id !== id) {
-    throw new ApiError('duplicate_affiliate', { existingId: existing.id });
+  if (existingAffiliate && existingAffiliate.id !== id) {
+    throw new ApiError('duplicate_affiliate', { existingId: existingAffiliate.id });
   }
 }
 
@@ -39,6 +39,10 @@ async function assertHasNoLocals({ db }, affiliateId) {
 
 function recordAffiliateEvent(context, action, { id, updatedAt, ...details }) {
   return recordAuditEvent(context, { entityType: 'affiliate', entityId: id, action, details });
+}
+
+export async function markAffiliateUpdated({ db }, affiliateId) {
+  await db.update(affiliates).set({ updatedAt: new Date() }).where(eq(affiliates.id, affiliateId));
 }
 
 export function createAffiliate(context, input) {

@@ -28,6 +28,6 @@ export function assertNoRowErrors(stepResults) {
     .slice(0, MAX_LISTED_ERROR_COUNT)
     .map(formatRowError);
   const total = formatQuantity(errorCount, 'error');
-  const capNote = errorCount > lines.length ? ` (the first ${lines.length} are listed)` : '';
-  throw new CommandError([...lines, `${total}${capNote}. Nothing was written.`].join('\n'));
+  const truncationNote = errorCount > lines.length ? ` (the first ${lines.length} are listed)` : '';
+  throw new CommandError([...lines, `${total}${truncationNote}. Nothing was written.`].join('\n'));
 }

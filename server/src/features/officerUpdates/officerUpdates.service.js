@@ -6,7 +6,8 @@ import {
   hasIncomingOfficer,
   hasOutgoingOfficer,
 } from '../../../contract/officerUpdates.js';
-import { affiliates, officerPositions, officerUpdates } from '../../db/schema/index.js';
+import { officerPositions, officerUpdates } from '../../db/schema/index.js';
+import { markAffiliateUpdated } from '../affiliates/affiliateWrites.service.js';
 
 function selectPosition(db, positionId) {
   return db.select().from(officerPositions).where(eq(officerPositions.id, positionId));
@@ -80,10 +81,7 @@ async function applyUpdateToDirectory({ db }, update) {
   if (hasIncomingOfficer(update.changeType)) {
     await startPosition(db, update);
   }
-  await db
-    .update(affiliates)
-    .set({ updatedAt: new Date() })
-    .where(eq(affiliates.id, update.affiliateId));
+  await markAffiliateUpdated({ db }, update.affiliateId);
 }
 
 /** @type {import('../submissions/submissionWrites.service.js').SubmissionKind} */

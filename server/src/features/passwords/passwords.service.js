@@ -10,7 +10,7 @@ import { lockUser, recordUserEvent } from '../users/userRows.service.js';
 import { consumeLink, deleteUserLink, findLink } from './passwordLinks.service.js';
 import { enqueuePasswordLink } from './passwordMail.service.js';
 
-/** Mails a link if `email` has an active account. The caller cannot tell whether it has. */
+/** Mails a link if `email` has an active account. The response is the same if it has none. */
 export async function requestPasswordReset(context, { email }, clientAddress) {
   await consumeRateLimit(context, 'passwordResetByAddress', clientAddress);
   await consumeRateLimit(context, 'passwordResetByEmail', email);

@@ -56,7 +56,7 @@ function changeUser(context, userId, applyChange) {
   });
 }
 
-/** Revokes what the old address gave access to, and mails both addresses as needed. */
+/** Revokes the sessions and the link, but not the password, and mails both addresses as needed. */
 async function prepareEmailChange(transaction, user, newEmail) {
   await assertEmailAvailable(transaction, newEmail);
   await deleteUserSessions(transaction, user.id);

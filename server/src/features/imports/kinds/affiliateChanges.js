@@ -1,13 +1,9 @@
-import { eq } from 'drizzle-orm';
-import { affiliates } from '../../../db/schema/index.js';
+import { markAffiliateUpdated } from '../../affiliates/affiliateWrites.service.js';
 import { recordAuditEvent } from '../../audit/audit.service.js';
 
 /** Sets the affiliate's `updatedAt` and appends its audit event. */
 export async function recordAffiliateChange(context, { affiliateId, action, details }) {
-  await context.db
-    .update(affiliates)
-    .set({ updatedAt: new Date() })
-    .where(eq(affiliates.id, affiliateId));
+  await markAffiliateUpdated(context, affiliateId);
   await recordAuditEvent(context, {
     entityType: 'affiliate',
     entityId: affiliateId,
