@@ -9,7 +9,7 @@ import { auditEvents, pctLines, pctReports } from '../../src/db/schema/index.js'
 import { createApiClient } from '../support/apiClient.js';
 import { createRates } from '../support/factories.js';
 import { buildLines, buildPctReport } from '../support/requestBodies.js';
-import { postReportTo, startTemporaryServer } from '../support/temporaryServers.js';
+import { postReportToServer, startTemporaryServer } from '../support/temporaryServers.js';
 import { testServer } from '../support/testServer.js';
 
 const OFFICER_COUNT = 20;
@@ -27,7 +27,7 @@ async function attemptSubmission(serverProcess, request) {
     return null;
   }
   try {
-    const response = await postReportTo(serverProcess, request);
+    const response = await postReportToServer(serverProcess, request);
     const body = await response.json();
     return response.status >= 500 ? null : { status: response.status, body };
   } catch {

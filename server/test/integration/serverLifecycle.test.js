@@ -8,7 +8,7 @@ import { runWithTableLock, waitForBlockedQueries } from '../support/locks.js';
 import { buildPctReport } from '../support/requestBodies.js';
 import {
   createEmptyDatabase,
-  postReportTo,
+  postReportToServer,
   startTemporaryServer,
 } from '../support/temporaryServers.js';
 import { testServer } from '../support/testServer.js';
@@ -73,7 +73,7 @@ describe('SIGTERM', () => {
     let exitPromise;
 
     await runWithTableLock(pctLines, async () => {
-      responsePromise = postReportTo(serverProcess, request);
+      responsePromise = postReportToServer(serverProcess, request);
       await waitForBlockedQueries(1);
       exitPromise = serverProcess.stop();
       await expect
@@ -88,7 +88,7 @@ describe('SIGTERM', () => {
 
   test('aborts a request that stays blocked past the shutdown timeout', async () => {
     await runWithTableLock(pctLines, async () => {
-      const errorPromise = postReportTo(serverProcess, request).catch(error => error);
+      const errorPromise = postReportToServer(serverProcess, request).catch(error => error);
       await waitForBlockedQueries(1);
 
       await serverProcess.stop();

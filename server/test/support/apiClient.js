@@ -39,6 +39,15 @@ export function createClientWithToken(accessToken) {
 
 export const anonymousClient = createClientWithToken(null);
 
+/** Resolves to the body of a 2xx response, and throws for any other status. */
+export async function readSuccessBody(responsePromise) {
+  const { ok, status, body } = await responsePromise;
+  if (!ok) {
+    throw new Error(`Request failed with status=${status}, body=${JSON.stringify(body)}`);
+  }
+  return body;
+}
+
 /** Returns a client with a new session of `user`. */
 export async function signInUser(user) {
   const tokens = await createSession(testServer, user.id);

@@ -1,18 +1,16 @@
 // Writes import files to a temporary directory and imports them into the test database.
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import Papa from 'papaparse';
-import { onTestFinished } from 'vitest';
 import { members } from '../../src/db/schema/index.js';
 import { importFile } from '../../src/features/imports/imports.service.js';
 import { IMPORT_KIND_BY_NAME } from '../../src/features/imports/kinds/index.js';
+import { createTemporaryDirectory } from './temporaryDirectories.js';
 import { createTestContext, testServer } from './testServer.js';
 
 /** Returns the path of a file that is deleted when the current test ends. */
 export async function writeTemporaryFile(content, fileName = 'import.csv') {
-  const directory = await mkdtemp(path.join(tmpdir(), 'tradehall-import-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTemporaryDirectory();
   const filePath = path.join(directory, fileName);
   await writeFile(filePath, content);
   return filePath;

@@ -1,7 +1,7 @@
 // Fills every table through the imports and the API, and records what the API then returns.
 import { enqueueReminders } from '../../src/features/filing/reminders.service.js';
 import { buildUserInput, PASSWORD } from './accountRequests.js';
-import { createApiClient } from './apiClient.js';
+import { createApiClient, readSuccessBody } from './apiClient.js';
 import { importExample } from './importFiles.js';
 import { buildOfficerUpdate, buildPctReport, RATE_CENTS_BY_CATEGORY } from './requestBodies.js';
 import { dumpTables } from './storedDataFixtures.js';
@@ -25,24 +25,18 @@ const TABLE_NAMES = [
   'audit_events',
 ];
 
-async function readBody(request) {
-  const { ok, status, body } = await request;
-  if (!ok) {
-    throw new Error(`Request failed with status=${status}, body=${JSON.stringify(body)}`);
-  }
-  return body;
-}
-
 /** Creates a draft, a submitted, a returned and an accepted record from the four `bodies`. */
 async function createInEveryStatus({ staff, officer, admin }, url, bodies) {
   const [draftBody, submittedBody, returnedBody, acceptedBody] = bodies;
-  await readBody(staff.post(url, { ...draftBody, status: 'draft' }));
+  await readSuccessBody(staff.post(url, { ...draftBody, status: 'draft' }));
   const headers = { 'Idempotency-Key': `submitted-${url.slice(1)}` };
-  const submitted = await readBody(officer.post(url, submittedBody, headers));
-  const returned = await readBody(officer.post(url, returnedBody));
-  await readBody(admin.post(`/review/${returned.id}/return`, { comment: 'Vérifiez la date.' }));
-  const accepted = await readBody(officer.post(url, acceptedBody));
-  await readBody(admin.post(`/review/${accepted.id}/accept`, {}));
+  const submitted = await readSuccessBody(officer.post(url, submittedBody, headers));
+  const returned = await readSuccessBody(officer.post(url, returnedBody));
+  await readSuccessBody(
+    admin.post(`/review/${returned.id}/return`, { comment: 'Vérifiez la date.' }),
+  );
+  const accepted = await readSuccessBody(officer.post(url, acceptedBody));
+  await readSuccessBody(admin.post(`/review/${accepted.id}/accept`, {}));
   return { url, headers, body: submittedBody, recordId: submitted.id };
 }
 
@@ -67,10 +61,10 @@ async function createSubmissions(clients, { id: positionId, title }) {
 async function recordResponses(admin) {
   const responseByUrl = {};
   async function recordResponse(url) {
-    responseByUrl[url] = await readBody(admin.get(url));
+    responseByUrl[url] = await readSuccessBody(admin.get(url));
   }
   for (const listUrl of ['/members?paidBefore=2100-01-01', '/pct-reports', '/officer-updates']) {
-    const { items } = await readBody(admin.get(listUrl));
+    const { items } = await readSuccessBody(admin.get(listUrl));
     for (const { id } of items) {
       await recordResponse(`${listUrl.split('?')[0]}/${id}`);
     }
@@ -91,16 +85,18 @@ export async function recordStoredData() {
     fullName: 'Alicia Romero',
     password: PASSWORD,
   });
-  const { items } = await readBody(admin.get('/affiliates'));
+  const { items } = await readSuccessBody(admin.get('/affiliates'));
   const { id: affiliateId, officers } = items.find(affiliate => affiliate.number === '214');
   const officer = await createApiClient({ affiliateId, language: 'fr', password: PASSWORD });
   const staff = await createApiClient({ role: 'staff', fullName: 'Sam Patel', affiliateId });
-  await readBody(officer.post('/users', buildUserInput()));
+  await readSuccessBody(officer.post('/users', buildUserInput()));
   for (const [category, rateCents] of Object.entries(RATE_CENTS_BY_CATEGORY)) {
-    await readBody(admin.post('/pct-rates', { category, rateCents, effectiveFrom: '2025-01-01' }));
+    await readSuccessBody(
+      admin.post('/pct-rates', { category, rateCents, effectiveFrom: '2025-01-01' }),
+    );
   }
   const committedRequests = await createSubmissions({ staff, officer, admin }, officers[0]);
-  await readBody(officer.post(`/users/${staff.user.id}/deactivate`));
+  await readSuccessBody(officer.post(`/users/${staff.user.id}/deactivate`));
   await enqueueReminders({ ...createTestContext(), currentDate: '2026-06-18' });
 
   return {

@@ -1,8 +1,4 @@
 // A valid request, with every declared field, for each operation in openapi.json.
-import {
-  activateLink,
-  createPendingLink,
-} from '../../src/features/passwords/passwordLinks.service.js';
 import { buildUserInput, NEW_PASSWORD, PASSWORD } from './accountRequests.js';
 import {
   createAffiliate,
@@ -11,6 +7,7 @@ import {
   createRates,
   createUser,
 } from './factories.js';
+import { issueLinkToken } from './linkTokens.js';
 import { buildOfficerUpdate, buildPctReport } from './requestBodies.js';
 import { TEST_START_TIME, testServer } from './testServer.js';
 
@@ -24,13 +21,8 @@ function getUnusedRateMonth() {
   return `${lastRateYear}-01-01`;
 }
 
-async function createLinkToken({ user }) {
-  const url = await activateLink(
-    testServer,
-    await createPendingLink(testServer, user.id),
-    'invite',
-  );
-  return new URL(url).searchParams.get('token');
+function createLinkToken({ user }) {
+  return issueLinkToken(testServer, user.id, 'invite');
 }
 
 async function createStaffId({ affiliateId }, overrides) {

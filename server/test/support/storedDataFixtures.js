@@ -1,12 +1,11 @@
 // Reads, writes and restores the fixtures in test/fixtures/storedData.
-import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { onTestFinished } from 'vitest';
 import journal from '../../migrations/meta/_journal.json' with { type: 'json' };
 import { runWithConnection } from '../../src/db/database.js';
+import { createTemporaryDirectory } from './temporaryDirectories.js';
 
 const FIXTURE_DIRECTORY = new URL('../fixtures/storedData/', import.meta.url);
 const MIGRATION_DIRECTORY = new URL('../../migrations/', import.meta.url);
@@ -45,9 +44,8 @@ export function dumpTables(databaseUrl, tableNames) {
   });
 }
 
-async function migrateUpTo(db, migrationTag) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'tradehall-migrations-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+async function migrateToTag(db, migrationTag) {
+  const directory = await createTemporaryDirectory();
   await cp(MIGRATION_DIRECTORY, directory, { recursive: true });
   const lastIndex = journal.entries.findIndex(entry => entry.tag === migrationTag);
   const entries = journal.entries.slice(0, lastIndex + 1);
@@ -61,7 +59,7 @@ async function migrateUpTo(db, migrationTag) {
 /** Gives an empty database the schema and the rows that it had when the fixture was recorded. */
 export function restoreFixture(databaseUrl, { migrationTag, rowsByTable }) {
   return runWithConnection(databaseUrl, async db => {
-    await migrateUpTo(db, migrationTag);
+    await migrateToTag(db, migrationTag);
     for (const [tableName, rows] of Object.entries(rowsByTable)) {
       const table = sql.identifier(tableName);
       const columns = sql.join(

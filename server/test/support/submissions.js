@@ -1,6 +1,5 @@
 // Brings submissions into a given status through the API.
-import { expect } from 'vitest';
-import { createApiClient } from './apiClient.js';
+import { createApiClient, readSuccessBody } from './apiClient.js';
 import { createAffiliate, createRates } from './factories.js';
 import { buildOfficerUpdate, buildPctReport } from './requestBodies.js';
 
@@ -30,28 +29,24 @@ export async function setUpSubmissionTest() {
   }
 }
 
-async function postSuccessfully(client, url, body) {
-  const response = await client.post(url, body);
-  expect(response.ok, `POST ${url} failed: ${response.text}`).toBe(true);
-  return response.body;
-}
-
 /** Returns a record in any `status`. Staff create a draft, and the officer creates the others. */
 export async function createSubmission(
   { path, buildBody },
   { status = 'submitted', ...overrides } = {},
 ) {
   if (status === 'draft') {
-    return postSuccessfully(clients.staff, path, buildBody({ status, ...overrides }));
+    return readSuccessBody(clients.staff.post(path, buildBody({ status, ...overrides })));
   }
-  const submission = await postSuccessfully(clients.officer, path, buildBody(overrides));
+  const submission = await readSuccessBody(clients.officer.post(path, buildBody(overrides)));
   if (status === 'accepted') {
-    return postSuccessfully(clients.admin, `/review/${submission.id}/accept`);
+    return readSuccessBody(clients.admin.post(`/review/${submission.id}/accept`));
   }
   if (status === 'returned') {
-    return postSuccessfully(clients.admin, `/review/${submission.id}/return`, {
-      comment: REVIEW_COMMENT,
-    });
+    return readSuccessBody(
+      clients.admin.post(`/review/${submission.id}/return`, {
+        comment: REVIEW_COMMENT,
+      }),
+    );
   }
   return submission;
 }

@@ -21,7 +21,7 @@ export async function startTemporaryServer(options) {
   return serverProcess;
 }
 
-export function postReportTo({ url }, { accessToken, idempotencyKey, body }) {
+export function postReportToServer({ url }, { accessToken, idempotencyKey, body }) {
   return fetch(`${url}/pct-reports`, {
     method: 'POST',
     headers: {

@@ -94,7 +94,7 @@ describe('day-month order', () => {
     expect((await listStoredMembers())[0]).toMatchObject({ initiationDate });
   });
 
-  test('is an error that names --date-order if no date settles it', async () => {
+  test('is an error that names --date-order if no date determines it', async () => {
     await expect(importMembers([{ initiation_date: '9/1/2014' }])).rejects.toThrow(
       /Row 2, column initiation_date: .*--date-order/,
     );
