@@ -1,14 +1,14 @@
-// Checks every screen and sheet that the gallery's walks pass through.
+// Checks every screen and sheet that the gallery's flows pass through.
 import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
-import { runWalk, WALKS } from './gallery/walks.js';
+import { runFlow, FLOWS } from './gallery/flows.js';
 import { expect, test } from './support/fixtures.js';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR = 'button, input, select, textarea, [role=button], [role=radio]';
 
-// The state walks repeat the loading and error views that the other walks already show.
-const SCANNED_WALKS = WALKS.filter(walk => !walk.isStateWalk);
+// The state flows repeat the loading and error views that the other flows already show.
+const SCANNED_FLOWS = FLOWS.filter(flow => !flow.isStateFlow);
 
 // Node cannot import screens.js, because it imports React Native components.
 function listRegisteredScreens() {
@@ -42,13 +42,13 @@ async function listSmallControls(page) {
 }
 
 test('every registered screen has a scene', () => {
-  const screens = new Set(SCANNED_WALKS.flatMap(walk => walk.scenes.map(scene => scene.screen)));
+  const screens = new Set(SCANNED_FLOWS.flatMap(flow => flow.scenes.map(scene => scene.screen)));
 
   expect(screens).toEqual(new Set(listRegisteredScreens()));
 });
 
-for (const walk of SCANNED_WALKS) {
-  test(`${walk.name}: no serious axe violation in either theme, and no control under 44 dp`, async ({
+for (const flow of SCANNED_FLOWS) {
+  test(`${flow.name}: no serious axe violation in either theme, and no control under 44 dp`, async ({
     openDevice,
   }) => {
     const device = await openDevice();
@@ -66,6 +66,6 @@ for (const walk of SCANNED_WALKS) {
       }
     }
 
-    await runWalk({ walk, device, language: 'en', visitScene: checkScene });
+    await runFlow({ flow, device, language: 'en', visitScene: checkScene });
   });
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test as baseTest, expect } from '../support/fixtures.js';
 import { listLayoutFaults } from './layoutFaults.js';
 import { emulateYogaText, reportFontScale, scaleText } from './nativeText.js';
-import { runWalk, WALKS } from './walks.js';
+import { runFlow, FLOWS } from './flows.js';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const MAX_IMAGE_HEIGHT = 1700;
@@ -35,11 +35,11 @@ async function captureFullHeight({ app, variant, fontScale, imagePath }) {
   }
 }
 
-for (const walk of WALKS) {
-  const tag = walk.isStateWalk ? '@states' : [];
+for (const flow of FLOWS) {
+  const tag = flow.isStateFlow ? '@states' : [];
 
-  test(walk.name, { tag }, async ({ openDevice, locale, fontScale, variants }) => {
-    const variantNames = Object.keys(variants).slice(0, walk.isStateWalk ? 1 : undefined);
+  test(flow.name, { tag }, async ({ openDevice, locale, fontScale, variants }) => {
+    const variantNames = Object.keys(variants).slice(0, flow.isStateFlow ? 1 : undefined);
     const device = await openDevice(null, variants[variantNames[0]]);
     const { page } = device;
     if (fontScale !== 1) {
@@ -66,6 +66,6 @@ for (const walk of WALKS) {
     }
 
     const { language } = new Intl.Locale(locale);
-    await runWalk({ walk, device, language, visitScene: captureScene });
+    await runFlow({ flow, device, language, visitScene: captureScene });
   });
 }

@@ -1,5 +1,5 @@
 // A scene is one state of one screen. Its `arrange(app)` continues from the previous scene of its
-// walk; `app` is a SceneDriver. See ApiStubs for `pattern`.
+// flow; `app` is a SceneDriver. See ApiStubs for `pattern`.
 import { expect } from '../support/fixtures.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;

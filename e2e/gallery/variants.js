@@ -1,4 +1,4 @@
-// Each Playwright project takes every walk once, and captures each scene in all of its `variants`.
+// Each Playwright project takes every flow once, and captures each scene in all of its `variants`.
 const PHONE = { viewport: { width: 390, height: 844 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 

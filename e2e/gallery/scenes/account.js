@@ -3,7 +3,7 @@ import { defineSaveStates, defineScenes } from '../defineScenes.js';
 
 const NEW_PASSWORD = 'a few unrelated words';
 
-const accountWalk = {
+const accountFlow = {
   name: 'account',
   scenes: [
     ...defineScenes('SignIn', {
@@ -47,4 +47,4 @@ const accountWalk = {
   ],
 };
 
-export const ACCOUNT_WALKS = [accountWalk];
+export const ACCOUNT_FLOWS = [accountFlow];

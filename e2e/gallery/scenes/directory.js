@@ -6,13 +6,13 @@ import {
   defineScenes,
 } from '../defineScenes.js';
 
-const DIRECTORY = /GET \/affiliates/;
+const DIRECTORY_PATTERN = /GET \/affiliates/;
 
 function openLocal214(app) {
   return app.tapButton('common:affiliateLabel.local', { number: 214 });
 }
 
-const adminWalk = {
+const adminFlow = {
   name: 'directory',
   accountName: 'admin',
   scenes: [
@@ -42,22 +42,22 @@ const adminWalk = {
   ],
 };
 
-const listStateWalk = {
+const listStateFlow = {
   name: 'directory states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineScenes('Directory', {
-    ...defineListStates(DIRECTORY, async app => {
+    ...defineListStates(DIRECTORY_PATTERN, async app => {
       await app.signIn('admin');
       await app.openFeature('directory');
     }),
   }),
 };
 
-const detailStateWalk = {
+const detailStateFlow = {
   name: 'directory detail states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineScenes('AffiliateDetail', {
-    ...defineLoadStates(DIRECTORY, async app => {
+    ...defineLoadStates(DIRECTORY_PATTERN, async app => {
       await app.signIn('officer');
       await app.openFeature('members');
       await app.fillSearch('2140146');
@@ -65,14 +65,14 @@ const detailStateWalk = {
       await openLocal214(app);
     }),
     async empty(app) {
-      app.api.rewriteResponses(DIRECTORY, ({ items }) => ({
+      app.api.rewriteResponses(DIRECTORY_PATTERN, ({ items }) => ({
         items: items.map(affiliate => ({ ...affiliate, officers: [] })),
       }));
       await app.refreshQueries();
     },
-    ...defineRefreshStates(DIRECTORY),
+    ...defineRefreshStates(DIRECTORY_PATTERN),
     offlineCopy: app => app.device.setOffline(true),
   }),
 };
 
-export const DIRECTORY_WALKS = [adminWalk, listStateWalk, detailStateWalk];
+export const DIRECTORY_FLOWS = [adminFlow, listStateFlow, detailStateFlow];

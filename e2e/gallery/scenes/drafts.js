@@ -22,7 +22,7 @@ function failStorageWrites() {
   };
 }
 
-const draftWalk = {
+const draftFlow = {
   name: 'drafts',
   accountName: 'officer',
   scenes: [
@@ -106,4 +106,4 @@ const draftWalk = {
   ],
 };
 
-export const DRAFT_WALKS = [draftWalk];
+export const DRAFT_FLOWS = [draftFlow];

@@ -1,8 +1,8 @@
 import { defineListStates, defineScenes } from '../defineScenes.js';
 
-const FILING_STATUS = /GET \/pct-filing-status/;
+const FILING_STATUS_PATTERN = /GET \/pct-filing-status/;
 
-const adminWalk = {
+const adminFlow = {
   name: 'filing status',
   accountName: 'admin',
   scenes: defineScenes('FilingStatus', {
@@ -15,16 +15,16 @@ const adminWalk = {
   }),
 };
 
-const stateWalk = {
+const stateFlow = {
   name: 'filing status states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineScenes('FilingStatus', {
-    ...defineListStates(FILING_STATUS, async app => {
+    ...defineListStates(FILING_STATUS_PATTERN, async app => {
       await app.signIn('admin');
       await app.openFeature('filingStatus');
     }),
     async noMatches(app) {
-      app.api.rewriteResponses(FILING_STATUS, body => ({
+      app.api.rewriteResponses(FILING_STATUS_PATTERN, body => ({
         ...body,
         countByStatus: { ...body.countByStatus, missing: 0 },
         items: body.items.filter(item => item.status !== 'missing'),
@@ -34,4 +34,4 @@ const stateWalk = {
   }),
 };
 
-export const FILING_WALKS = [adminWalk, stateWalk];
+export const FILING_FLOWS = [adminFlow, stateFlow];

@@ -1,6 +1,6 @@
 import { defineLoadStates, defineRefreshStates, defineScenes } from '../defineScenes.js';
 
-const adminWalk = {
+const adminFlow = {
   name: 'home of an administrator',
   scenes: defineScenes('Home', {
     contentAdmin: app => app.signIn('admin'),
@@ -16,13 +16,13 @@ const adminWalk = {
   }),
 };
 
-const stateWalk = {
+const stateFlow = {
   name: 'home states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineScenes('Home', {
     ...defineLoadStates(/^GET /, app => app.signIn('officer')),
     ...defineRefreshStates(/^GET /),
   }),
 };
 
-export const HOME_WALKS = [adminWalk, stateWalk];
+export const HOME_FLOWS = [adminFlow, stateFlow];

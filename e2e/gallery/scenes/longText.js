@@ -1,25 +1,25 @@
 import { defineScenes } from '../defineScenes.js';
 import { openOldestSubmission } from './review.js';
 
-const NAME = 'Maximiliana-Guadalupe Featherstonehaugh de la Cruz-Wojciechowski';
-const PARAGRAPH =
+const LONG_NAME = 'Maximiliana-Guadalupe Featherstonehaugh de la Cruz-Wojciechowski';
+const LONG_PARAGRAPH =
   'The count includes the members who transferred from the merged local in the middle of the ' +
   'month, and the trustees have asked that it be checked against the dues ledger once more.';
 
 const LONG_VALUE_BY_KEY = {
-  fullName: NAME,
-  personName: NAME,
-  authorName: NAME,
-  actorName: NAME,
-  signerName: NAME,
+  fullName: LONG_NAME,
+  personName: LONG_NAME,
+  authorName: LONG_NAME,
+  actorName: LONG_NAME,
+  signerName: LONG_NAME,
   lastName: 'Featherstonehaugh de la Cruz-Wojciechowski',
   name: 'Greater Metropolitan Heavy, Highway, Tunnel and Environmental Remediation Laborers',
   email: 'maximiliana.featherstonehaugh@metropolitan-laborers.example',
   classification: 'Journey worker, hazardous materials and tunnel construction',
-  comment: PARAGRAPH,
-  reviewComment: PARAGRAPH,
-  reason: PARAGRAPH,
-  adjustmentNote: PARAGRAPH,
+  comment: LONG_PARAGRAPH,
+  reviewComment: LONG_PARAGRAPH,
+  reason: LONG_PARAGRAPH,
+  adjustmentNote: LONG_PARAGRAPH,
   totalCents: 123_456_789_00,
 };
 
@@ -35,9 +35,9 @@ function defineLongTextScenes(arrangeByScreen) {
   );
 }
 
-const officerWalk = {
+const officerFlow = {
   name: 'long text',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineLongTextScenes({
     Home: app => signInWithLongText(app, 'officer'),
     OfficerUpdateForm: app => app.tapButton('submissions:returnedTitle'),
@@ -50,15 +50,15 @@ const officerWalk = {
     },
     MemberDetail: app => app.tapRow(/Wojciechowski/),
     Users: app => app.openFeature('users'),
-    UserDetail: app => app.tapRow(NAME),
+    UserDetail: app => app.tapRow(LONG_NAME),
     UserForm: app => app.tapButton('common:edit'),
     Settings: app => app.openFeature('settings'),
   }),
 };
 
-const adminWalk = {
+const adminFlow = {
   name: 'long text for an administrator',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineLongTextScenes({
     async Directory(app) {
       await signInWithLongText(app, 'admin');
@@ -72,4 +72,4 @@ const adminWalk = {
   }),
 };
 
-export const LONG_TEXT_WALKS = [officerWalk, adminWalk];
+export const LONG_TEXT_FLOWS = [officerFlow, adminFlow];

@@ -5,8 +5,8 @@ import {
   defineScenes,
 } from '../defineScenes.js';
 
-const MEMBER_LIST = /GET \/members\?/;
-const MEMBER = /GET \/members\//;
+const MEMBER_LIST_PATTERN = /GET \/members\?/;
+const MEMBER_PATTERN = /GET \/members\//;
 
 async function openMember(app) {
   await app.fillSearch('2140146');
@@ -15,14 +15,14 @@ async function openMember(app) {
 }
 
 // The load states look alike on every screen, so every variant shows those of this one.
-const searchWalk = {
+const searchFlow = {
   name: 'members',
   accountName: 'officer',
   scenes: [
     ...defineScenes('Members', {
       empty: app => app.openFeature('members'),
-      ...defineLoadStates(MEMBER_LIST, app => app.fillSearch('ma')),
-      ...defineNextPageStates(MEMBER_LIST),
+      ...defineLoadStates(MEMBER_LIST_PATTERN, app => app.fillSearch('ma')),
+      ...defineNextPageStates(MEMBER_LIST_PATTERN),
       noMatches: app => app.fillSearch('zzz'),
       content: app => app.fillSearch('mar'),
       statusSheet: app => app.tapButton('members:status.any'),
@@ -43,32 +43,32 @@ const searchWalk = {
   ],
 };
 
-const stateWalk = {
+const stateFlow = {
   name: 'members states',
   accountName: 'officer',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: [
     ...defineScenes('Members', {
       async searching(app) {
         await app.openFeature('members');
         await app.fillSearch('ma');
         await app.waitUntilIdle();
-        app.api.holdRequests(MEMBER_LIST);
+        app.api.holdRequests(MEMBER_LIST_PATTERN);
         await app.fillSearch('mar');
       },
       searchError: app => app.api.failHeldRequests(),
-      ...defineRefreshStates(MEMBER_LIST),
+      ...defineRefreshStates(MEMBER_LIST_PATTERN),
     }),
     ...defineScenes('MemberDetail', {
-      ...defineLoadStates(MEMBER, openMember),
+      ...defineLoadStates(MEMBER_PATTERN, openMember),
       async empty(app) {
         const emptyFields = { phone: null, email: null, duesPayments: [] };
-        app.api.rewriteResponses(MEMBER, member => ({ ...member, ...emptyFields }));
+        app.api.rewriteResponses(MEMBER_PATTERN, member => ({ ...member, ...emptyFields }));
         await app.refreshQueries();
       },
-      ...defineRefreshStates(MEMBER),
+      ...defineRefreshStates(MEMBER_PATTERN),
     }),
   ],
 };
 
-export const MEMBER_WALKS = [searchWalk, stateWalk];
+export const MEMBER_FLOWS = [searchFlow, stateFlow];

@@ -5,15 +5,15 @@ import {
   defineScenes,
 } from '../defineScenes.js';
 
-const UPDATE_LIST = /GET \/officer-updates\?/;
-const DIRECTORY = /GET \/affiliates/;
+const UPDATE_LIST_PATTERN = /GET \/officer-updates\?/;
+const DIRECTORY_PATTERN = /GET \/affiliates/;
 
 export async function openNewUpdate(app) {
   await app.openFeature('officerUpdates');
   await app.tapButton('officerUpdates:newUpdate');
 }
 
-const officerWalk = {
+const officerFlow = {
   name: 'officer updates',
   accountName: 'officer',
   scenes: [
@@ -38,28 +38,28 @@ const officerWalk = {
   ],
 };
 
-const stateWalk = {
+const stateFlow = {
   name: 'officer updates states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: [
     ...defineScenes('OfficerUpdateForm', {
-      ...defineLoadStates(DIRECTORY),
+      ...defineLoadStates(DIRECTORY_PATTERN),
       // Only one field waits for the directory, so the form has no skeleton.
       async loading(app) {
-        app.api.holdRequests(DIRECTORY);
+        app.api.holdRequests(DIRECTORY_PATTERN);
         await app.signIn('officer');
         await openNewUpdate(app);
         await app.waitForText('officerUpdates:outgoing.loading');
       },
     }),
     ...defineScenes('OfficerUpdates', {
-      ...defineListStates(UPDATE_LIST, async app => {
+      ...defineListStates(UPDATE_LIST_PATTERN, async app => {
         await app.goBack();
         await app.tapOption('officerUpdates:filter.all');
       }),
-      ...defineNextPageStates(UPDATE_LIST),
+      ...defineNextPageStates(UPDATE_LIST_PATTERN),
     }),
   ],
 };
 
-export const OFFICER_UPDATE_WALKS = [officerWalk, stateWalk];
+export const OFFICER_UPDATE_FLOWS = [officerFlow, stateFlow];

@@ -5,10 +5,10 @@ import {
   defineScenes,
 } from '../defineScenes.js';
 
-const REPORT_LIST = /GET \/pct-reports\?/;
-const RATES = /GET \/pct-rates/;
+const REPORT_LIST_PATTERN = /GET \/pct-reports\?/;
+const RATES_PATTERN = /GET \/pct-rates/;
 
-const officerWalk = {
+const officerFlow = {
   name: 'reports',
   scenes: [
     ...defineScenes('Home', { content: app => app.signIn('officer') }),
@@ -50,7 +50,7 @@ const officerWalk = {
   ],
 };
 
-const staffWalk = {
+const staffFlow = {
   name: 'reports by staff',
   scenes: [
     ...defineScenes('Home', { staff: app => app.signIn('staff') }),
@@ -79,16 +79,16 @@ const staffWalk = {
   ],
 };
 
-const stateWalk = {
+const stateFlow = {
   name: 'reports states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: [
     ...defineScenes('PctReports', {
-      ...defineListStates(REPORT_LIST, async app => {
+      ...defineListStates(REPORT_LIST_PATTERN, async app => {
         await app.signIn('officer');
         await app.openFeature('pctReports');
       }),
-      ...defineNextPageStates(REPORT_LIST),
+      ...defineNextPageStates(REPORT_LIST_PATTERN),
       async offlineCopy(app) {
         await app.refreshQueries();
         await app.waitUntilIdle();
@@ -98,12 +98,12 @@ const stateWalk = {
   ],
 };
 
-const formStateWalk = {
+const formStateFlow = {
   name: 'reports form states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineScenes(
     'PctReportForm',
-    defineLoadStates(RATES, async app => {
+    defineLoadStates(RATES_PATTERN, async app => {
       await app.signIn('officer');
       await app.openFeature('pctReports');
       await app.tapButton('pct:newReport');
@@ -111,4 +111,4 @@ const formStateWalk = {
   ),
 };
 
-export const PCT_REPORT_WALKS = [officerWalk, staffWalk, stateWalk, formStateWalk];
+export const PCT_REPORT_FLOWS = [officerFlow, staffFlow, stateFlow, formStateFlow];

@@ -10,7 +10,7 @@ async function openRates(app) {
   await app.openFeature('rates');
 }
 
-const adminWalk = {
+const adminFlow = {
   name: 'rates',
   scenes: [
     ...defineScenes('Rates', {
@@ -27,9 +27,9 @@ const adminWalk = {
   ],
 };
 
-const listStateWalk = {
+const listStateFlow = {
   name: 'rates states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineScenes('Rates', {
     ...defineListStates(/GET \/pct-rates/, openRates),
     ...defineSaveStates(async app => {
@@ -39,9 +39,9 @@ const listStateWalk = {
   }),
 };
 
-const formStateWalk = {
+const formStateFlow = {
   name: 'rates form states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: defineScenes('RateForm', {
     ...defineLoadStates(/GET \/affiliates/, async app => {
       await openRates(app);
@@ -55,4 +55,4 @@ const formStateWalk = {
   }),
 };
 
-export const RATE_WALKS = [adminWalk, listStateWalk, formStateWalk];
+export const RATE_FLOWS = [adminFlow, listStateFlow, formStateFlow];

@@ -7,8 +7,8 @@ import {
   defineScenes,
 } from '../defineScenes.js';
 
-const QUEUE = /GET \/review-queue/;
-const REPORT = /GET \/pct-reports\//;
+const QUEUE_PATTERN = /GET \/review-queue/;
+const REPORT_PATTERN = /GET \/pct-reports\//;
 
 export async function openOldestSubmission(app, kind) {
   await app.openFeature('reviewQueue');
@@ -16,7 +16,7 @@ export async function openOldestSubmission(app, kind) {
   await app.tapRow(/ · /);
 }
 
-const adminWalk = {
+const adminFlow = {
   name: 'review',
   accountName: 'admin',
   scenes: [
@@ -46,22 +46,22 @@ const adminWalk = {
   ],
 };
 
-const stateWalk = {
+const stateFlow = {
   name: 'review states',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: [
     ...defineScenes('ReviewQueue', {
-      ...defineListStates(QUEUE, async app => {
+      ...defineListStates(QUEUE_PATTERN, async app => {
         await app.signIn('admin');
         await app.openFeature('reviewQueue');
       }),
-      ...defineNextPageStates(QUEUE),
+      ...defineNextPageStates(QUEUE_PATTERN),
     }),
     ...defineScenes('SubmissionDetail', {
-      ...defineLoadStates(REPORT, app => openOldestSubmission(app, 'pct_report')),
-      ...defineRefreshStates(REPORT),
+      ...defineLoadStates(REPORT_PATTERN, app => openOldestSubmission(app, 'pct_report')),
+      ...defineRefreshStates(REPORT_PATTERN),
     }),
   ],
 };
 
-export const REVIEW_WALKS = [adminWalk, stateWalk];
+export const REVIEW_FLOWS = [adminFlow, stateFlow];

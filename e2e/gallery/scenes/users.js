@@ -6,9 +6,9 @@ import {
   defineScenes,
 } from '../defineScenes.js';
 
-const USER_LIST = /GET \/users\?/;
+const USER_LIST_PATTERN = /GET \/users\?/;
 
-const officerWalk = {
+const officerFlow = {
   name: 'users',
   accountName: 'officer',
   scenes: [
@@ -34,7 +34,7 @@ const officerWalk = {
   ],
 };
 
-const adminWalk = {
+const adminFlow = {
   name: 'users of every affiliate',
   accountName: 'admin',
   scenes: [
@@ -56,14 +56,14 @@ const adminWalk = {
   ],
 };
 
-const stateWalk = {
+const stateFlow = {
   name: 'users states',
   accountName: 'officer',
-  isStateWalk: true,
+  isStateFlow: true,
   scenes: [
     ...defineScenes('Users', {
-      ...defineListStates(USER_LIST, app => app.openFeature('users')),
-      ...defineNextPageStates(USER_LIST),
+      ...defineListStates(USER_LIST_PATTERN, app => app.openFeature('users')),
+      ...defineNextPageStates(USER_LIST_PATTERN),
     }),
     ...defineScenes('UserDetail', {
       active: app => app.tapRow('Ray Okafor'),
@@ -79,4 +79,4 @@ const stateWalk = {
   ],
 };
 
-export const USER_WALKS = [officerWalk, adminWalk, stateWalk];
+export const USER_FLOWS = [officerFlow, adminFlow, stateFlow];
