@@ -1,23 +1,8 @@
 import { accounts, expect, test } from './support/fixtures.js';
+import { setPassword, waitForPasswordMail } from './support/passwordLinks.js';
 
 const NEW_PASSWORD = 'granite lantern harbor';
 const INACTIVE_MESSAGE = 'Your account is inactive; contact your administrator.';
-
-function waitForMail(smtpServer, email) {
-  return smtpServer.waitForMessage(
-    ({ to, text }) => to.value[0].address === email && text.includes('/set-password'),
-  );
-}
-
-async function setPasswordFromMail(page, apiServer, message) {
-  // The link's origin is PUBLIC_URL, which is not the test server's address.
-  const [linkPath] = message.text.match(/\/set-password\?\S+/);
-  await page.goto(apiServer.url + linkPath);
-  await page.getByLabel('New password').fill(NEW_PASSWORD);
-  await page.getByLabel('Confirm password').fill(NEW_PASSWORD);
-  await page.getByRole('button', { name: 'Save password' }).click();
-  await expect(page.getByRole('heading', { name: 'Your password is saved' })).toBeVisible();
-}
 
 /** `action` is `Deactivate` or `Reactivate`. */
 async function changeAccess(officer, { fullName }, action) {
@@ -69,7 +54,8 @@ test('an invited staff member sets a password and signs in', async ({
   await officer.tapButton('Send invite');
   await expect(officer.getButton('Ann O’Brien')).toContainText('Invited');
 
-  await setPasswordFromMail(page, apiServer, await waitForMail(smtpServer, email));
+  const { text } = await waitForPasswordMail(smtpServer, email);
+  await setPassword({ page, apiServer, text, password: NEW_PASSWORD });
   const staff = await openDevice();
   await staff.signIn({ email, password: NEW_PASSWORD });
 
@@ -83,7 +69,8 @@ test('a user resets a forgotten password', async ({ openDevice, page, apiServer,
   await officer.tapButton('Forgot password?');
   await officer.tapButton('Send link');
 
-  await setPasswordFromMail(page, apiServer, await waitForMail(smtpServer, email));
+  const { text } = await waitForPasswordMail(smtpServer, email);
+  await setPassword({ page, apiServer, text, password: NEW_PASSWORD });
   await officer.tapButton('Back to sign in');
   await officer.signIn({ email, password: NEW_PASSWORD });
 
@@ -130,6 +117,6 @@ test('a chosen language applies after a relaunch and to mail', async ({
   await officer.tapButton('Mot de passe oublié?');
   await officer.tapButton('Envoyer le lien');
 
-  const message = await waitForMail(smtpServer, accounts.officer.email);
+  const message = await waitForPasswordMail(smtpServer, accounts.officer.email);
   expect(message.subject).toContain('mot de passe');
 });

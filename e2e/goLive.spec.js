@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { createTemporaryDatabase, dropDatabase } from '../server/dev/databases.js';
 import { loadDevEnvironment } from '../server/dev/environment.js';
 import { accounts, expect, test as seededTest } from './support/fixtures.js';
-import { setPassword } from './support/passwordLinks.js';
+import { setPassword, waitForPasswordMail } from './support/passwordLinks.js';
 
 const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../server');
 
@@ -89,7 +89,7 @@ test('a union goes from an empty database to its first filed report', async ({
 
   await test.step('the officer follows the invite and signs in', async () => {
     const { email, password } = accounts.officer;
-    const { text } = await smtpServer.waitForMessage(message => message.to.text.includes(email));
+    const { text } = await waitForPasswordMail(smtpServer, email);
     await setPassword({ page, apiServer, text, password });
     await officer.signIn(accounts.officer);
   });

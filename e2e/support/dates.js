@@ -9,9 +9,9 @@ export function getCurrentDate() {
   return getDateInTimeZone(new Date(), TIME_ZONE);
 }
 
-/** Returns the month `monthCount` months ago as `{ value, name, nameWithYear }`. */
+/** Returns the month `monthCount` months ago as `{ value, name }`. */
 export function getPastMonth(monthCount) {
-  const { formatMonth, formatMonthName } = getFormatters('en');
+  const { formatMonthName } = getFormatters('en');
   const value = addMonths(getCurrentDate(), -monthCount);
-  return { value, name: formatMonthName(value), nameWithYear: formatMonth(value) };
+  return { value, name: formatMonthName(value) };
 }

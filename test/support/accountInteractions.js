@@ -2,6 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import accounts from '../../dev/accounts.json';
 import { pressButton, typeText } from './interactions';
+import { openNewReport } from './pctSteps';
 
 export async function submitCredentials(accountName, password = accounts[accountName].password) {
   await typeText('E-mail', accounts[accountName].email);
@@ -20,8 +21,7 @@ export async function signOut() {
 
 /** Starts on Home, and leaves the form open. */
 export async function startReport(fullMemberCount) {
-  await pressButton('Monthly PCT');
-  await pressButton('New report');
+  await openNewReport();
   await typeText('Full members', fullMemberCount);
 }
 
