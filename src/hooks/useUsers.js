@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import { usePagedQuery } from './usePagedQuery';
 
-export const USERS_QUERY_KEY = ['users'];
+const USERS_QUERY_KEY = ['users'];
 const USER_LIST_KEY = [...USERS_QUERY_KEY, 'list'];
 const getUserKey = userId => [...USERS_QUERY_KEY, 'detail', userId];
 

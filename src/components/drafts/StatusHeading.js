@@ -1,4 +1,4 @@
-// The large icon, title and explanation at the top of a draft's status screen.
+// The large icon, title and explanation at the top of a screen that reports an outcome.
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';

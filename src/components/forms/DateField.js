@@ -7,7 +7,7 @@ import { FieldContainer } from './FieldContainer';
 import { PickerControl } from './PickerControl';
 import { useFormField } from './useFormField';
 
-export const DateField = ({ name, label, hint, minimumDate }) => {
+export const DateField = ({ name, label, minimumDate }) => {
   const { DatePicker } = useDeviceAdapters();
   const { formatDate } = useFormatters();
   const field = useFormField(name);
@@ -19,7 +19,7 @@ export const DateField = ({ name, label, hint, minimumDate }) => {
   };
 
   return (
-    <FieldContainer field={field} label={label} hint={hint}>
+    <FieldContainer field={field} label={label}>
       <PickerControl
         field={field}
         label={label}

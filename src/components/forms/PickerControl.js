@@ -5,7 +5,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText, Icon, Touchable } from '../ui';
 import { useControlStyles } from './useControlStyles';
 
-/** Without `onPress` it is only a picture, for use under a native control. */
+/** Without `onPress` it is not interactive, for use under a native control. */
 export const PickerControl = ({
   field,
   label,

@@ -1,5 +1,5 @@
 // Keyboard and autofill settings for each type of text. Autocorrect is on only for prose.
-const verbatim = {
+const VERBATIM_PROPS = {
   keyboardType: 'default',
   autoCapitalize: 'none',
   autoComplete: 'off',
@@ -9,26 +9,30 @@ const verbatim = {
 };
 
 export const INPUT_PROPS_BY_TYPE = {
-  code: verbatim,
-  name: { ...verbatim, autoCapitalize: 'words' },
-  email: { ...verbatim, keyboardType: 'email-address' },
-  phone: { ...verbatim, keyboardType: 'phone-pad' },
-  integer: { ...verbatim, keyboardType: 'number-pad' },
-  money: { ...verbatim, keyboardType: 'decimal-pad' },
-  address: { ...verbatim, autoCapitalize: 'words', multiline: true },
+  code: VERBATIM_PROPS,
+  name: { ...VERBATIM_PROPS, autoCapitalize: 'words' },
+  email: { ...VERBATIM_PROPS, keyboardType: 'email-address' },
+  phone: { ...VERBATIM_PROPS, keyboardType: 'phone-pad' },
+  integer: { ...VERBATIM_PROPS, keyboardType: 'number-pad' },
+  money: { ...VERBATIM_PROPS, keyboardType: 'decimal-pad' },
+  address: { ...VERBATIM_PROPS, autoCapitalize: 'words', multiline: true },
   prose: {
-    ...verbatim,
+    ...VERBATIM_PROPS,
     autoCapitalize: 'sentences',
     autoCorrect: true,
     spellCheck: true,
     multiline: true,
   },
   username: {
-    ...verbatim,
+    ...VERBATIM_PROPS,
     keyboardType: 'email-address',
     autoComplete: 'username',
     textContentType: 'username',
   },
-  currentPassword: { ...verbatim, autoComplete: 'current-password', textContentType: 'password' },
-  newPassword: { ...verbatim, autoComplete: 'new-password', textContentType: 'newPassword' },
+  currentPassword: {
+    ...VERBATIM_PROPS,
+    autoComplete: 'current-password',
+    textContentType: 'password',
+  },
+  newPassword: { ...VERBATIM_PROPS, autoComplete: 'new-password', textContentType: 'newPassword' },
 };

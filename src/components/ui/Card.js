@@ -1,4 +1,4 @@
-// A white, outlined surface.
+// An outlined surface.
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';

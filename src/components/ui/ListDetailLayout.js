@@ -9,7 +9,7 @@ import { EmptyView } from './EmptyView';
 import { PaneContext } from './PaneContext';
 import { ScreenContainer } from './ScreenContainer';
 
-/** `placeholder` ({ icon, title }) fills the detail pane while `detail` is null. */
+/** `placeholder` ({ icon, title, message }) fills the detail pane while `detail` is null. */
 export const ListDetailLayout = ({
   controls,
   detail,

@@ -1,4 +1,4 @@
-// The white bar at the top of a screen. `accessory` (search, filters) goes under the title.
+// The bar at the top of a screen. `accessory` (search, filters) goes under the title.
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';

@@ -5,17 +5,10 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export const TextButton = ({
-  label,
-  icon,
-  variant = 'bodySemiBold',
-  color = 'link',
-  style,
-  ...touchableProps
-}) => (
+export const TextButton = ({ label, icon, variant = 'bodySemiBold', style, ...touchableProps }) => (
   <Touchable feedback="dim" style={[styles.button, style]} {...touchableProps}>
-    {icon && <Icon name={icon} size={16} color={color} />}
-    <AppText variant={variant} color={color} style={styles.label}>
+    {icon && <Icon name={icon} size={16} color="link" />}
+    <AppText variant={variant} color="link" style={styles.label}>
       {label}
     </AppText>
   </Touchable>

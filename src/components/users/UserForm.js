@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useProfile } from '../../context/SessionContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { goBackIfFocused } from '../../navigation/screenActions';
 import { cacheUser } from '../../hooks/useUsers';
 import { userFormSchema } from '../../services/accountForms';
 import { showToast } from '../../utils/showToast';
@@ -38,9 +39,7 @@ export const UserForm = ({ user, initialValues }) => {
     }
     cacheUser(queryClient, savedUser);
     showToast(user ? t('form.saved') : t('form.invited', { name: savedUser.fullName }));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    goBackIfFocused(navigation);
   }
 
   const { form, submitAction } = useSchemaForm({

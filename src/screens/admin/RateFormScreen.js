@@ -4,12 +4,12 @@ import { QueryView } from '../../components/query/QueryView';
 import { RateForm } from '../../components/rates/RateForm';
 import { ScreenContainer, SkeletonForm } from '../../components/ui';
 import { useRateCoverage } from '../../hooks/useRateSchedule';
+import { goBackIfFocused } from '../../navigation/screenActions';
 
 export const RateFormScreen = ({ navigation }) => {
   const { t } = useTranslation('rates');
   const query = useRateCoverage();
-  // A slow save can finish after the user has already gone back.
-  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+  const closeScreen = () => goBackIfFocused(navigation);
 
   return (
     <ScreenContainer title={t('form.title')}>

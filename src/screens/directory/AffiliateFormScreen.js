@@ -4,13 +4,13 @@ import { AffiliateQueryView } from '../../components/affiliates/AffiliateQueryVi
 import { AffiliateForm } from '../../components/directory/AffiliateForm';
 import { ScreenContainer } from '../../components/ui';
 import { useDirectory } from '../../hooks/useDirectory';
+import { goBackIfFocused } from '../../navigation/screenActions';
 
 export const AffiliateFormScreen = ({ navigation, route }) => {
   const { t } = useTranslation('directory');
   const directoryQuery = useDirectory();
   const affiliateId = route.params?.affiliateId;
-  // A slow save can finish after the user has already gone back.
-  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+  const closeScreen = () => goBackIfFocused(navigation);
 
   return (
     <ScreenContainer title={t(affiliateId ? 'editAffiliate' : 'form.newTitle')}>

@@ -6,6 +6,7 @@ import { DiscardChangesGuard, PasswordField } from '../../components/forms';
 import { AppText, Button, ScreenContainer, ScrollContent, StickyFooter } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { goBackIfFocused } from '../../navigation/screenActions';
 import { changePasswordFormSchema } from '../../services/accountForms';
 import { showToast } from '../../utils/showToast';
 
@@ -18,9 +19,7 @@ export const ChangePasswordScreen = ({ navigation }) => {
     async onSubmit({ currentPassword, newPassword }) {
       await profileService.changePassword({ currentPassword, newPassword });
       showToast(t('password.changed'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      goBackIfFocused(navigation);
     },
   });
 

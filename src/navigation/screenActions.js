@@ -1,0 +1,7 @@
+// Navigation after an async operation, during which the user may have left the screen.
+
+export function goBackIfFocused(navigation) {
+  if (navigation.isFocused()) {
+    navigation.goBack();
+  }
+}
