@@ -43,6 +43,10 @@ export function createHttpClient({ baseUrl, connectivityStore }) {
     const abortRequest = () => controller.abort();
     const timeoutId = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
     signal?.addEventListener('abort', abortRequest);
+    // `signal` can abort during a token refresh, before this retry adds its listener.
+    if (signal?.aborted) {
+      abortRequest();
+    }
     try {
       return await axiosInstance.request({ ...config, signal: controller.signal });
     } catch (error) {

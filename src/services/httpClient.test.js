@@ -54,6 +54,17 @@ test('a canceled request does not mark the server as unreachable', async () => {
   expect(isServerReachable()).toBe(true);
 });
 
+test('does not send a request whose signal is already aborted', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  await expect(
+    sendRequest((req, res) => res.sendStatus(204), { signal: controller.signal }),
+  ).rejects.toThrow();
+
+  expect(mockServer.requests).toEqual([]);
+});
+
 test('fails without a request while the device has no network', async () => {
   connectivityStore.updateState({ isConnected: false });
 
