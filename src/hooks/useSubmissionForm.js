@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useServices } from '../context/ServicesContext';
 import { usePermission } from '../context/SessionContext';
 import { ROUTES } from '../navigation/routes';
+import { replaceScreen } from '../navigation/screenActions';
 import { isSignatureCurrent } from '../services/signatureValues';
 import { validateSubmission } from '../services/submissionValidation';
 import { getCurrentDate } from '../utils/calendarDate';
@@ -70,7 +71,7 @@ export function useSubmissionForm(draft, rules, { isFinalStep = true } = {}) {
       draftsService.enqueueDraft(draft, payload, requestBody),
     );
     syncService.processQueue();
-    navigation.replace(ROUTES.draftStatus, { kind: draft.kind, localId: draft.localId });
+    replaceScreen(navigation, ROUTES.draftStatus, { kind: draft.kind, localId: draft.localId });
   }
 
   const submitAction = useAsyncAction(onInvalid => form.handleSubmit(enqueueRequest, onInvalid)());

@@ -3,6 +3,7 @@ import { isEditable } from '../../server/contract/submissions';
 import { useServices } from '../context/ServicesContext';
 import { usePermission } from '../context/SessionContext';
 import { FORM_ROUTE_BY_KIND, ROUTES } from '../navigation/routes';
+import { replaceScreen } from '../navigation/screenActions';
 
 /** Opens drafts and server records on the right screen. `method` is `navigate` or `replace`. */
 export function useSubmissionNavigation(method = 'navigate') {
@@ -10,15 +11,23 @@ export function useSubmissionNavigation(method = 'navigate') {
   const { draftsService } = useServices();
   const isReviewer = usePermission('submissions.review');
 
+  function openScreen(routeName, params) {
+    if (method === 'replace') {
+      replaceScreen(navigation, routeName, params);
+    } else {
+      navigation.navigate(routeName, params);
+    }
+  }
+
   function editDraft({ kind, localId }) {
-    navigation[method](FORM_ROUTE_BY_KIND[kind], { localId });
+    openScreen(FORM_ROUTE_BY_KIND[kind], { localId });
   }
 
   function openDraft(draft) {
     if (draft.syncState === 'editing') {
       editDraft(draft);
     } else {
-      navigation[method](ROUTES.draftStatus, { kind: draft.kind, localId: draft.localId });
+      openScreen(ROUTES.draftStatus, { kind: draft.kind, localId: draft.localId });
     }
   }
 
@@ -30,7 +39,7 @@ export function useSubmissionNavigation(method = 'navigate') {
     if (draft) {
       openDraft(draft);
     } else {
-      navigation[method](FORM_ROUTE_BY_KIND[submission.kind], { submission });
+      openScreen(FORM_ROUTE_BY_KIND[submission.kind], { submission });
     }
   }
 
@@ -39,7 +48,7 @@ export function useSubmissionNavigation(method = 'navigate') {
     if (isEditable(submission) && !isReviewer) {
       editSubmission(submission);
     } else {
-      navigation[method](ROUTES.submissionDetail, getDetailParams(submission));
+      openScreen(ROUTES.submissionDetail, getDetailParams(submission));
     }
   }
 
