@@ -62,16 +62,19 @@ export function createOfficerUpdateInputSchema(currentDate) {
 
 /** Throws `validation_failed` unless the update can name `position` as its outgoing officer. */
 export function assertOutgoingPosition(position, update) {
-  const { affiliateId, changeType, personName, effectiveDate } = update;
+  const { affiliateId, changeType, title, personName, effectiveDate } = update;
   if (position?.affiliateId !== affiliateId) {
     throw createFieldError('positionId', 'position_required');
   }
   if (effectiveDate < position.startDate) {
     throw createFieldError('effectiveDate', 'effective_date_before_start');
   }
-  // Otherwise the signed record would name one person and end the position of another.
+  // Otherwise the signed record would name one position and end another.
   if (changeType === 'remove' && personName !== position.personName) {
     throw createFieldError('personName', 'invalid');
+  }
+  if (changeType === 'remove' && title !== position.title) {
+    throw createFieldError('title', 'invalid');
   }
 }
 

@@ -73,6 +73,20 @@ describe('POST /officer-updates', () => {
     expect(response.body.fieldErrors).toEqual({ personName: 'invalid' });
   });
 
+  test('marks a removal whose title is not the position’s', async () => {
+    const response = await clients.officer.post(
+      '/officer-updates',
+      buildOfficerUpdate({
+        changeType: 'remove',
+        positionId: position.id,
+        personName: 'Pat Nguyen',
+        title: 'Trustee',
+      }),
+    );
+
+    expect(response.body.fieldErrors).toEqual({ title: 'invalid' });
+  });
+
   test('marks an effectiveDate before the position’s startDate', async () => {
     const response = await clients.officer.post(
       '/officer-updates',
@@ -92,6 +106,15 @@ describe('the directory', () => {
     await createUpdate({ status });
 
     expect(await listOfficersOn('2026-06-10')).toEqual([position]);
+  });
+
+  test('lists an officer once when the same addition is accepted twice', async () => {
+    await createUpdate({ changeType: 'add', title: 'Auditor', status: 'accepted' });
+    await createUpdate({ changeType: 'add', title: 'Auditor', status: 'accepted' });
+
+    const officers = await listOfficersOn('2026-06-10');
+
+    expect(officers.map(officer => officer.title)).toEqual(['President', 'Auditor']);
   });
 
   test('gains an officer with contact details when an addition is accepted', async () => {

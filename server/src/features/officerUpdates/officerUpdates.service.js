@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 import {
   assertOutgoingPosition,
   assertPositionOpen,
@@ -7,6 +7,7 @@ import {
   hasOutgoingOfficer,
 } from '../../../contract/officerUpdates.js';
 import { officerPositions, officerUpdates } from '../../db/schema/index.js';
+import { acquireTransactionLock } from '../../db/transactions.js';
 import { markAffiliateUpdated } from '../affiliates/affiliateWrites.service.js';
 
 function selectPosition(db, positionId) {
@@ -63,7 +64,19 @@ async function endPosition(db, { positionId, effectiveDate }) {
     .where(eq(officerPositions.id, positionId));
 }
 
+/** Two people can report the same appointment; the directory lists it once. */
 async function startPosition(db, update) {
+  await acquireTransactionLock(db, `officer-positions/${update.affiliateId}`);
+  const isSameAppointment = and(
+    eq(officerPositions.affiliateId, update.affiliateId),
+    eq(officerPositions.title, update.title),
+    eq(officerPositions.personName, update.personName),
+    eq(officerPositions.startDate, update.effectiveDate),
+    isNull(officerPositions.endDate),
+  );
+  if ((await db.$count(officerPositions, isSameAppointment)) > 0) {
+    return;
+  }
   await db.insert(officerPositions).values({
     affiliateId: update.affiliateId,
     title: update.title,
