@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildLines } from '../../../server/test/support/requestBodies';
 import {
   PHONE_SIZE,
   pressButton,
@@ -21,6 +22,22 @@ test('says that there is nothing to review', async () => {
   await openReviewQueue();
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test('points out a large change from the previous month', async () => {
+  mockServer.addSubmission('officer', 'pct_report', {
+    month: '2026-04-01',
+    lines: buildLines({ full: 120 }),
+  });
+  mockServer.addSubmission('officer', 'pct_report', {
+    month: '2026-05-01',
+    lines: buildLines({ full: 1200 }),
+  });
+  await openReviewQueue();
+
+  await pressButton(REPORT_ROW);
+
+  expect(await screen.findByText('Full: from 120 to 1,200')).toBeOnTheScreen();
 });
 
 test('shows a skeleton while loading', async () => {

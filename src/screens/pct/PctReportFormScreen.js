@@ -24,15 +24,17 @@ import { getCurrentDate } from '../../utils/calendarDate';
 
 const PctReportForm = ({ draft, rates }) => {
   const { t } = useTranslation('pct');
-  const [hasRequestedReview, setHasRequestedReview] = useState(false);
+  const [isReviewing, setIsReviewing] = useState(false);
   const rules = useMemo(() => createPctFormRules(rates), [rates]);
-  const submissionForm = useSubmissionForm(draft, rules, { isFinalStep: hasRequestedReview });
+  const submissionForm = useSubmissionForm(draft, rules, { isFinalStep: isReviewing });
 
   const report = rules.buildContent(submissionForm.form.getValues());
   const totals = findPctTotals(report);
   // The totals disappear if a rate is deleted during the review.
-  const isReviewing = hasRequestedReview && totals !== null;
-  const returnToEditing = () => setHasRequestedReview(false);
+  if (isReviewing && totals === null) {
+    setIsReviewing(false);
+  }
+  const returnToEditing = () => setIsReviewing(false);
   useBackInterceptor(isReviewing, returnToEditing);
 
   return (
@@ -51,7 +53,7 @@ const PctReportForm = ({ draft, rates }) => {
         <PctEditStep
           submissionForm={submissionForm}
           rates={rates}
-          onReview={() => setHasRequestedReview(true)}
+          onReview={() => setIsReviewing(true)}
         />
       )}
     </DraftFormScreen>
