@@ -17,6 +17,10 @@ import { signatureRequiredCheck, submissionInputEntries } from './submissions.js
 
 export const officerTitleSchema = requireText(createLineSchema(MAX_NAME_LENGTH));
 
+export function isSameTitle(a, b) {
+  return a.trim().toLowerCase() === b.trim().toLowerCase();
+}
+
 export function hasOutgoingOfficer(changeType) {
   return changeType === 'remove' || changeType === 'replace';
 }
@@ -73,7 +77,7 @@ export function assertOutgoingPosition(position, update) {
   if (changeType === 'remove' && personName !== position.personName) {
     throw createFieldError('personName', 'invalid');
   }
-  if (changeType === 'remove' && title !== position.title) {
+  if (changeType === 'remove' && !isSameTitle(title, position.title)) {
     throw createFieldError('title', 'invalid');
   }
 }

@@ -8,6 +8,7 @@ import {
   createOfficerUpdateInputSchema,
   hasIncomingOfficer,
   hasOutgoingOfficer,
+  isSameTitle,
 } from '../../server/contract/officerUpdates';
 import { signaturePayloadEntries, UNSIGNED_VALUES } from './signatureValues';
 
@@ -86,10 +87,6 @@ export function listTitleOptions(positions, selectedOption) {
   return [...new Set([...titles, selectedOption, CUSTOM_TITLE_OPTION])].filter(Boolean);
 }
 
-function isSameTitle(a, b) {
-  return a.trim().toLowerCase() === b.trim().toLowerCase();
-}
-
 /** A standard title is translated and ranked only in its exact spelling. */
 function normalizeTitle(text) {
   return STANDARD_OFFICER_TITLES.find(title => isSameTitle(title, text)) ?? text.trim();
@@ -148,10 +145,12 @@ function buildUpdateContent(values) {
 
 function findReferenceErrors(content) {
   const { changeType, titleOption, title, position } = content;
+  // The form offers only the holders of the chosen title, so the draft does not store it twice.
+  const outgoingPosition = position && { ...position, title };
   return {
     ...(!titleOption && !title && { titleOption: 'required' }),
     ...(hasOutgoingOfficer(changeType) &&
-      catchError(() => assertOutgoingPosition(position, content))?.fieldErrors),
+      catchError(() => assertOutgoingPosition(outgoingPosition, content))?.fieldErrors),
   };
 }
 
