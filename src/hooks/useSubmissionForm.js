@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useServices } from '../context/ServicesContext';
 import { usePermission } from '../context/SessionContext';
 import { ROUTES } from '../navigation/routes';
-import { replaceScreen } from '../navigation/screenActions';
+import { replaceIfFocused } from '../navigation/screenActions';
 import { isSignatureCurrent } from '../services/signatureValues';
 import { validateSubmission } from '../services/submissionValidation';
 import { getCurrentDate } from '../utils/calendarDate';
@@ -71,7 +71,7 @@ export function useSubmissionForm(draft, rules, { isFinalStep = true } = {}) {
       draftsService.enqueueDraft(draft, payload, requestBody),
     );
     syncService.processQueue();
-    replaceScreen(navigation, ROUTES.draftStatus, { kind: draft.kind, localId: draft.localId });
+    replaceIfFocused(navigation, ROUTES.draftStatus, { kind: draft.kind, localId: draft.localId });
   }
 
   const submitAction = useAsyncAction(onInvalid => form.handleSubmit(enqueueRequest, onInvalid)());

@@ -3,7 +3,7 @@ import { isEditable } from '../../server/contract/submissions';
 import { useServices } from '../context/ServicesContext';
 import { usePermission } from '../context/SessionContext';
 import { FORM_ROUTE_BY_KIND, ROUTES } from '../navigation/routes';
-import { replaceScreen } from '../navigation/screenActions';
+import { replaceIfFocused } from '../navigation/screenActions';
 
 /** Opens drafts and server records on the right screen. `method` is `navigate` or `replace`. */
 export function useSubmissionNavigation(method = 'navigate') {
@@ -13,7 +13,7 @@ export function useSubmissionNavigation(method = 'navigate') {
 
   function openScreen(routeName, params) {
     if (method === 'replace') {
-      replaceScreen(navigation, routeName, params);
+      replaceIfFocused(navigation, routeName, params);
     } else {
       navigation.navigate(routeName, params);
     }

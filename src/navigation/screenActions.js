@@ -1,5 +1,4 @@
 // Navigation after an async operation, during which the user may have left the screen.
-import { StackActions } from '@react-navigation/native';
 
 export function goBackIfFocused(navigation) {
   if (navigation.isFocused()) {
@@ -7,13 +6,8 @@ export function goBackIfFocused(navigation) {
   }
 }
 
-/**
- * Replaces the screen that owns `navigation`, if it is still in the stack. Without `target`, the
- * action would replace whichever screen is on top.
- */
-export function replaceScreen(navigation, routeName, params) {
-  navigation.dispatch({
-    ...StackActions.replace(routeName, params),
-    target: navigation.getState().key,
-  });
+export function replaceIfFocused(navigation, routeName, params) {
+  if (navigation.isFocused()) {
+    navigation.replace(routeName, params);
+  }
 }

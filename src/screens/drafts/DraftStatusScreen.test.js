@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildLines } from '../../../server/test/support/requestBodies';
 import { pressButton, typeText } from '../../../test/support/interactions';
 import { fillNewReport, signAndSubmitReport } from '../../../test/support/pctSteps';
-import { launchApp, mockServer, setAppState, setConnected } from '../../../test/support/testApp';
+import {
+  deviceAdapters,
+  launchApp,
+  mockServer,
+  setAppState,
+  setConnected,
+} from '../../../test/support/testApp';
 
 function addMayReport(accountName) {
   return mockServer.addSubmission(accountName, 'pct_report', {
@@ -41,6 +47,23 @@ describe('a new report', () => {
 
     await screen.findByRole('heading', { name: 'Submitted' });
     expect(mockServer.store.submissions).toHaveLength(1);
+  });
+
+  test('does not replace the list if the user goes back while it is being queued', async () => {
+    const { keyValueStore } = deviceAdapters;
+    let finishWrites;
+    const writesFinished = new Promise(resolve => {
+      finishWrites = resolve;
+    });
+    jest.spyOn(keyValueStore, 'setItem').mockReturnValue(writesFinished);
+    await signAndSubmitReport();
+    await pressButton('Back');
+    await pressButton('Back');
+
+    finishWrites();
+
+    await screen.findByText('Submitted: May PCT report');
+    expect(screen.getByRole('button', { name: 'New report' })).toBeOnTheScreen();
   });
 
   test('can be edited while it is queued', async () => {
