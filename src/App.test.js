@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   openReportDraft,
@@ -13,6 +14,7 @@ import {
   relaunchApp,
   setAppState,
   setConnected,
+  setDeviceLocale,
 } from '../test/support/testApp';
 
 const MARCH_REPORT = { month: '2026-03-01' };
@@ -86,6 +88,27 @@ test('a move to another affiliate discards the cached reports', async () => {
   await pressButton('Monthly PCT');
 
   expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+});
+
+// Android then mounts App again, and every module keeps its state.
+describe('after Android recreates the activity', () => {
+  test('the app follows a changed device language', async () => {
+    await launchApp();
+    setDeviceLocale('fr-CA');
+
+    await relaunchApp();
+
+    expect(screen.getByText('Connexion à Tradehall')).toBeOnTheScreen();
+  });
+
+  test('queries are in the foreground, where they poll an unreachable server', async () => {
+    await launchApp();
+    setAppState('background');
+
+    await relaunchApp();
+
+    expect(focusManager.isFocused()).toBe(true);
+  });
 });
 
 describe('after a render error', () => {

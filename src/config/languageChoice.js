@@ -6,18 +6,19 @@ import { getDeviceLanguage, i18n } from './i18n';
 
 export const languageChoiceStore = createStore({ choice: null });
 
+async function applyLanguageChoice(choice) {
+  languageChoiceStore.updateState({ choice });
+  await i18n.changeLanguage(choice ?? getDeviceLanguage());
+}
+
+/** Reads the device's language again: when it changes, Android remounts App in the same runtime. */
 export async function restoreLanguageChoice(keyValueStore) {
   const storedChoice = await readJson(keyValueStore, STORAGE_KEYS.language);
-  const choice = LANGUAGES.includes(storedChoice) ? storedChoice : null;
-  languageChoiceStore.updateState({ choice });
-  if (choice) {
-    await i18n.changeLanguage(choice);
-  }
+  await applyLanguageChoice(LANGUAGES.includes(storedChoice) ? storedChoice : null);
 }
 
 /** If the write fails, `choice` applies until the app closes and the promise rejects. */
 export async function setLanguageChoice(keyValueStore, choice) {
-  languageChoiceStore.updateState({ choice });
-  await i18n.changeLanguage(choice ?? getDeviceLanguage());
+  await applyLanguageChoice(choice);
   await writeJson(keyValueStore, STORAGE_KEYS.language, choice);
 }

@@ -34,6 +34,8 @@ export const AppProviders = ({ deviceAdapters, children }) => {
       }),
     [connectivityStore, networkMonitor],
   );
+  // Android can unmount App in the background and mount it again after the `active` event.
+  useEffect(() => focusManager.setFocused(true), []);
   useAppStateChange(isActive => focusManager.setFocused(isActive));
   useAnnouncement(isOffline && i18n.t('ui:offlineBanner'));
 

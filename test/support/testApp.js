@@ -23,6 +23,7 @@ const appStateListeners = new Set();
 
 beforeEach(async () => {
   startTestClock();
+  setDeviceLocale('en-US');
   await i18n.changeLanguage('en');
   AppState.addEventListener.mockImplementation((eventName, listener) => {
     appStateListeners.add(listener);
@@ -64,6 +65,10 @@ export async function launchApp(accountName) {
 export async function relaunchApp() {
   screen.unmount();
   await launchApp();
+}
+
+export function setDeviceLocale(locale) {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
 }
 
 export function setConnected(isConnected) {
