@@ -9,6 +9,7 @@ describe.each(['src/example.js', 'server/contract/example.js'])('ESLint in %s', 
     "new Intl.RelativeTimeFormat('en')",
     "new Intl.ListFormat('en')",
     "new Intl.NumberFormat('en').formatToParts(1)",
+    '[2, 1].toSorted()',
     "new Intl.NumberFormat('en', { signDisplay: 'always' })",
   ])('rejects %s, which Hermes lacks', async expression => {
     const [{ messages }] = await eslint.lintText(`export default ${expression};`, { filePath });

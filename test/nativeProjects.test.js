@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { version } from '../package.json';
+import { dependencies, version } from '../package.json';
 
 const projectRoot = path.resolve(__dirname, '..');
 
@@ -26,6 +26,7 @@ const fontFiles = listDirectory('src/assets/fonts', /\.ttf$/);
 
 describe('Android', () => {
   const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+  const listPermissions = text => listCaptures(text, /android\.permission\.(\w+)/g);
 
   test('requests only the network permissions', () => {
     const permissions = listCaptures(manifest, /permission\.(\w+)"(?! tools:node="remove")/g);
@@ -33,15 +34,16 @@ describe('Android', () => {
     expect(permissions).toEqual(['INTERNET', 'ACCESS_NETWORK_STATE']);
   });
 
-  test.each(['react-native-keychain', '@react-native-community/netinfo'])(
-    'requests or removes each permission that %s declares',
-    packageName => {
-      const libraryPath = `node_modules/${packageName}/android/src/main/AndroidManifest.xml`;
-      const libraryPermissions = listCaptures(readProjectFile(libraryPath), /permission\.(\w+)/g);
+  test('requests or removes each permission that a library declares', () => {
+    const libraryPermissions = Object.keys(dependencies)
+      .map(packageName => `node_modules/${packageName}/android/src/main/AndroidManifest.xml`)
+      .filter(manifestPath => fs.existsSync(path.join(projectRoot, manifestPath)))
+      .flatMap(manifestPath => listPermissions(readProjectFile(manifestPath)));
 
-      expect(libraryPermissions.filter(name => !manifest.includes(name))).toEqual([]);
-    },
-  );
+    expect(new Set(listPermissions(manifest))).toEqual(
+      new Set(['INTERNET', ...libraryPermissions]),
+    );
+  });
 
   test('allows cleartext traffic only by build type', () => {
     expect(manifest).toContain('android:usesCleartextTraffic="${usesCleartextTraffic}"');

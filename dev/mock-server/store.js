@@ -1,12 +1,12 @@
 // The mock server's initial data.
 import { randomUUID } from 'node:crypto';
 import { addMonths, getMonthEnd } from '../../server/contract/dates.js';
+import { RATE_CENTS_BY_CATEGORY } from '../../server/test/support/requestBodies.js';
 import accounts from '../accounts.json' with { type: 'json' };
 import { getCurrentDate } from './queries.js';
 
 const START_DATE = '2020-01-01';
 const START_TIMESTAMP = `${START_DATE}T15:00:00.000Z`;
-const RATE_CENTS_BY_CATEGORY = { full: 3500, reduced: 2000, apprentice: 1800, retiree: 500 };
 
 function buildAffiliate(number, name, address, parentCouncil) {
   return {

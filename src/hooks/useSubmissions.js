@@ -11,7 +11,7 @@ import {
 import { usePagedQuery } from './usePagedQuery';
 
 /** The server's submissions of one kind, kept for offline use. `filters` are query parameters. */
-export function useSubmissionList(kind, filters = {}, { enabled = true } = {}) {
+export function useSubmissionList(kind, filters, { enabled = true } = {}) {
   const { submissionsService } = useServices();
   return usePagedQuery({
     queryKey: getSubmissionListKey(kind, filters),

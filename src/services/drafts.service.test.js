@@ -27,16 +27,24 @@ async function reloadService() {
 }
 
 describe('at launch', () => {
-  test('only a draft that was being edited is recovered, until it is opened', async () => {
+  test('only a draft that was being edited is recovered', async () => {
     const draft = buildDraft();
     await saveNote(draft, 'a');
     await enqueueDraft(draftsService);
     await createFailedDraft(draftsService);
 
     await reloadService();
+
     expect(getState().recoveredIds).toEqual([draft.localId]);
+  });
+
+  test('an opened draft no longer counts as recovered', async () => {
+    const draft = buildDraft();
+    await saveNote(draft, 'a');
+    await reloadService();
 
     draftsService.markDraftOpened(draft.localId);
+
     expect(getState().recoveredIds).toEqual([]);
   });
 

@@ -130,14 +130,24 @@ test('another user cannot load the entries', async () => {
   expect(await loadEntries('user-2')).toEqual([]);
 });
 
-test('deleteCache removes earlier saves, ignores later ones and keeps drafts', async () => {
-  await keyValueStore.setItem('users/user-1/drafts/draft-1', '{}');
+describe('deleteCache', () => {
+  test('removes an entry whose save is still pending', async () => {
+    await Promise.all([cache.saveEntry(SMALL_ENTRY), cache.deleteCache()]);
 
-  await Promise.all([
-    cache.saveEntry(SMALL_ENTRY),
-    cache.deleteCache(),
-    cache.saveEntry(RATES_ENTRY),
-  ]);
+    expect(await keyValueStore.getAllKeys()).toEqual([]);
+  });
 
-  expect(await keyValueStore.getAllKeys()).toEqual(['users/user-1/drafts/draft-1']);
+  test('ignores later saves', async () => {
+    await Promise.all([cache.deleteCache(), cache.saveEntry(SMALL_ENTRY)]);
+
+    expect(await keyValueStore.getAllKeys()).toEqual([]);
+  });
+
+  test('keeps the drafts', async () => {
+    await keyValueStore.setItem('users/user-1/drafts/draft-1', '{}');
+
+    await cache.deleteCache();
+
+    expect(await keyValueStore.getAllKeys()).toEqual(['users/user-1/drafts/draft-1']);
+  });
 });

@@ -66,11 +66,16 @@ beforeEach(async () => {
 });
 
 describe('outcomes', () => {
-  test('the record confirms the draft, which is deleted', async () => {
+  test('the record confirms the draft', async () => {
     await resolveLastRequest(REPORT);
 
     expect(syncService.store.getState().submissionByLocalId).toEqual({ [firstId]: REPORT });
     expect(listeners.onConfirmed.mock.calls).toMatchObject([[{ localId: firstId }, REPORT]]);
+  });
+
+  test('a confirmed draft is deleted from the device', async () => {
+    await resolveLastRequest(REPORT);
+
     expect(await readStoredDrafts(keyValueStore)).toMatchObject([{ localId: secondId }]);
   });
 
@@ -215,14 +220,21 @@ describe('after stopSync', () => {
     expect(listSentIds()).toEqual([firstId]);
   });
 
-  test('the next sign-in repeats the request, and the late response is ignored', async () => {
+  test('the next sign-in repeats the request', async () => {
+    syncService.stopSync();
+
+    await startSyncService();
+
+    expect(listSentIds()).toEqual([firstId, firstId]);
+  });
+
+  test('a response that arrives after the next sign-in is ignored', async () => {
     syncService.stopSync();
     await startSyncService();
 
     requests[0].resolve(REPORT);
     await flushPromises();
 
-    expect(listSentIds()).toEqual([firstId, firstId]);
     expect(listSyncStates()).toEqual(['sending', 'queued']);
   });
 });

@@ -14,9 +14,15 @@ test('starts a task only after the previous one has ended', async () => {
   expect(events).toEqual(['start a', 'end a', 'start b', 'end b']);
 });
 
-test('a rejection reaches its caller and does not stop later tasks', async () => {
+test('a rejection reaches its caller', async () => {
   const runTask = createTaskQueue();
 
   await expect(runTask(() => Promise.reject(new Error('failed')))).rejects.toThrow('failed');
+});
+
+test('a rejection does not stop later tasks', async () => {
+  const runTask = createTaskQueue();
+  runTask(() => Promise.reject(new Error('failed')));
+
   expect(await runTask(() => 'next')).toBe('next');
 });

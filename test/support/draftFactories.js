@@ -13,7 +13,7 @@ import { validateSubmission } from '../../src/services/submissionValidation';
 export const USER_ID = 'user-1';
 export const AFFILIATE_ID = '00000000-0000-4000-8000-000000000214';
 
-const RATES = Object.entries(RATE_CENTS_BY_CATEGORY).map(([category, rateCents]) => ({
+export const RATES = Object.entries(RATE_CENTS_BY_CATEGORY).map(([category, rateCents]) => ({
   category,
   rateCents,
   effectiveFrom: '2000-01-01',

@@ -13,12 +13,18 @@ beforeEach(async () => {
 
 afterEach(() => mockServer.stop());
 
-test('waits for the configured delay', async () => {
+test('handles a request only after the configured delay', async () => {
+  let elapsedMs = 0;
+  setTimeout.mockImplementationOnce(async delayMs => {
+    await new Promise(setImmediate);
+    elapsedMs += delayMs;
+  });
+  mockServer.stubRoute('GET', '/health', (req, res) => res.json({ elapsedMs }));
   mockServer.setDelay(3000);
 
-  await sendRequest('/health');
+  const response = await sendRequest('/health');
 
-  expect(setTimeout.mock.lastCall[0]).toBe(3000);
+  expect(await response.json()).toEqual({ elapsedMs: 3000 });
 });
 
 test('server_error responds with 500', async () => {
