@@ -25,12 +25,26 @@ test('omits the extension only on Android, where the library appends it', async 
 
 test('removes parameters from the MIME type', async () => {
   const { url } = await captureShareOptions({
+    ...pdfFile,
+    mimeType: 'application/pdf; version=1.7',
+  });
+
+  expect(url).toBe('data:application/pdf;base64,JVBERg==');
+});
+
+test('gives a CSV the media type for which every Android version has an extension', async () => {
+  const { url } = await captureShareOptions({
     fileName: 'filing.csv',
     mimeType: 'text/csv; charset=utf-8',
     base64Content: 'YSxi',
   });
 
-  expect(url).toBe('data:text/csv;base64,YSxi');
+  expect(url).toBe(
+    {
+      android: 'data:text/comma-separated-values;base64,YSxi',
+      ios: 'data:text/csv;base64,YSxi',
+    }[Platform.OS],
+  );
 });
 
 test('writes the file to internal storage, which needs no permission', async () => {
