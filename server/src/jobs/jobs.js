@@ -1,6 +1,7 @@
 import { authJobs } from '../features/auth/auth.jobs.js';
 import { filingJobs } from '../features/filing/filing.jobs.js';
 import { sendPasswordLinkJob } from '../features/passwords/passwordMail.service.js';
+import { processPasswordResetJob } from '../features/passwords/passwordReset.service.js';
 import { sendMailJob } from '../mail/mail.service.js';
 
 /**
@@ -14,4 +15,10 @@ import { sendMailJob } from '../mail/mail.service.js';
  */
 
 /** @type {Job[]} */
-export const jobs = [sendMailJob, sendPasswordLinkJob, ...authJobs, ...filingJobs];
+export const jobs = [
+  sendMailJob,
+  sendPasswordLinkJob,
+  processPasswordResetJob,
+  ...authJobs,
+  ...filingJobs,
+];

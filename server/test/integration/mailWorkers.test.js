@@ -6,7 +6,8 @@ import { startSmtpServer, UNKNOWN_RECIPIENT_DOMAIN } from '../../dev/smtpServer.
 import { sendPasswordLinkJob } from '../../src/features/passwords/passwordMail.service.js';
 import { enqueueMail, sendMailJob } from '../../src/mail/mail.service.js';
 import { buildUserInput } from '../support/accountRequests.js';
-import { createApiClient } from '../support/apiClient.js';
+import { anonymousClient, createApiClient } from '../support/apiClient.js';
+import { createUser } from '../support/factories.js';
 import { getRecipientAddress } from '../support/mailDelivery.js';
 import { buildMailMessage } from '../support/mailMessages.js';
 import { testServer } from '../support/testServer.js';
@@ -53,6 +54,15 @@ test('adds a user while SMTP is down, and sends the invite when SMTP returns', a
   const message = await smtpServer.waitForMessage(({ text }) => text.includes('/set-password'));
   expect(response.status).toBe(201);
   expect(getRecipientAddress(message)).toBe('ann@union.example');
+});
+
+test('mails a link after a password reset request', async () => {
+  const { email } = await createUser();
+
+  await anonymousClient.post('/auth/forgot', { email });
+
+  const message = await smtpServer.waitForMessage(({ text }) => text.includes('/set-password'));
+  expect(getRecipientAddress(message)).toBe(email);
 });
 
 test('retries a failed message every minute for 4 days', async () => {

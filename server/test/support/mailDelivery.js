@@ -1,6 +1,7 @@
 // Runs mail jobs on demand against a loopback SMTP server. The test server runs no worker.
 import { startSmtpServer } from '../../dev/smtpServer.js';
 import { sendPasswordLinkJob } from '../../src/features/passwords/passwordMail.service.js';
+import { processPasswordResetJob } from '../../src/features/passwords/passwordReset.service.js';
 import { sendMailJob } from '../../src/mail/mail.service.js';
 import { createMailTransport } from '../../src/mail/mailTransport.js';
 import { createTestContext, testServer } from './testServer.js';
@@ -10,7 +11,7 @@ export async function deliverQueuedMail() {
   const smtpServer = await startSmtpServer();
   const mailTransport = createMailTransport(smtpServer.url);
   try {
-    for (const job of [sendMailJob, sendPasswordLinkJob]) {
+    for (const job of [sendMailJob, processPasswordResetJob, sendPasswordLinkJob]) {
       for (const { data } of await testServer.jobQueue.fetch(job.name, { batchSize: 100 })) {
         await job.handler({ ...createTestContext(), mailTransport }, data);
       }

@@ -3,7 +3,8 @@ import {
   forgotPasswordInputSchema,
   setPasswordInputSchema,
 } from '../../../contract/accounts.js';
-import { changePassword, requestPasswordReset, setPassword } from './passwords.service.js';
+import { requestPasswordReset } from './passwordReset.service.js';
+import { changePassword, setPassword } from './passwords.service.js';
 import { setPasswordPageRoutes } from './setPasswordPage.routes.js';
 
 export const passwordRoutes = [

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { ApiError, createFieldError } from '../../../contract/errors.js';
 import { users } from '../../db/schema/index.js';
 import { runInTransaction } from '../../db/transactions.js';
@@ -8,19 +8,6 @@ import { consumeRateLimit, resetRateLimit } from '../auth/rateLimits.service.js'
 import { deleteUserSessions } from '../auth/sessions.service.js';
 import { lockUser, recordUserEvent } from '../users/userRows.service.js';
 import { consumeLink, deleteUserLink, findLink } from './passwordLinks.service.js';
-import { enqueuePasswordLink } from './passwordMail.service.js';
-
-/** Mails a link if `email` has an active account. The response is the same if it has none. */
-export async function requestPasswordReset(context, { email }, clientAddress) {
-  await consumeRateLimit(context, 'passwordResetByAddress', clientAddress);
-  await consumeRateLimit(context, 'passwordResetByEmail', email);
-  await runInTransaction(context, async transaction => {
-    const user = await lockUser(transaction, and(eq(users.email, email), eq(users.active, true)));
-    if (user) {
-      await enqueuePasswordLink(transaction, user.id);
-    }
-  });
-}
 
 /** Stores the password of `transaction.actor`, and ends every session but the actor's current one. */
 async function storePassword(transaction, passwordHash, auditAction) {
