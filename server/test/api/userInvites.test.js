@@ -138,11 +138,11 @@ describe('POST /users/:id/invite', () => {
     expect(await deliverQueuedMail()).toHaveLength(1);
   });
 
-  test('returns 409 invalid_status for an inactive user', async () => {
+  test('returns 409 version_conflict for a user who was deactivated meanwhile', async () => {
     const user = await createUser({ affiliateId, active: false });
 
     const response = await officerClient.post(`/users/${user.id}/invite`);
 
-    expect(response).toMatchObject({ status: 409, body: { code: 'invalid_status' } });
+    expect(response).toMatchObject({ status: 409, body: { code: 'version_conflict' } });
   });
 });

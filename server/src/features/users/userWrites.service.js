@@ -128,8 +128,9 @@ export function reactivateUser(context, userId) {
 /** A user who has set a password in the meantime gets a reset link. */
 export function resendInvite(context, userId) {
   return changeUser(context, userId, async (transaction, user) => {
+    // The app offers this only for an active user, so another actor has deactivated them since.
     if (!user.active) {
-      throw new ApiError('invalid_status');
+      throw new ApiError('version_conflict');
     }
     await enqueueInvite(transaction, user);
     await recordUserEvent(transaction, userId, 'invite_resent');
