@@ -8,13 +8,13 @@ export const SIGNATURE_HEIGHT = 240;
 // A finger moves a few units during a tap. A stroke must leave this radius to count as drawing.
 const TAP_RADIUS = 6;
 const POINT_COUNT_BY_COMMAND = { M: 1, L: 1, Q: 2 };
+// SVG allows only these four white space characters, and at most one comma between two numbers.
+const UNSUPPORTED_CHARACTER_PATTERN = /[^MLQ\d., \t\r\n]/;
+const NUMBER_SEPARATOR_PATTERN = /\s*,\s*|\s+/;
 
 /** Returns the points of one command such as "Q1 2 3 4", or null if it is malformed. */
 function parseCommandPoints(commandText) {
-  const numberTexts = commandText
-    .slice(1)
-    .trim()
-    .split(/[\s,]+/);
+  const numberTexts = commandText.slice(1).trim().split(NUMBER_SEPARATOR_PATTERN);
   const isWellFormed =
     numberTexts.length === POINT_COUNT_BY_COMMAND[commandText[0]] * 2 &&
     numberTexts.every(text => /^\d+(\.\d+)?$/.test(text));
@@ -30,7 +30,11 @@ function parseCommandPoints(commandText) {
 
 /** Returns the points of each stroke in `path`, or null if `path` is malformed or too long. */
 function parseStrokes(path) {
-  if (path.length > MAX_SIGNATURE_LENGTH || !path.startsWith('M')) {
+  if (
+    path.length > MAX_SIGNATURE_LENGTH ||
+    !path.startsWith('M') ||
+    UNSUPPORTED_CHARACTER_PATTERN.test(path)
+  ) {
     return null;
   }
   const strokes = [];

@@ -20,6 +20,10 @@ describe('signatureSchema', () => {
     });
   });
 
+  test.each(['M10,10L90,90', 'M 10 , 10 L 90\t90', 'M10 10\r\nL90 90'])('accepts %j', path => {
+    expect(getFieldError(signatureSchema, path)).toBeUndefined();
+  });
+
   test('rejects a character outside the grammar at any index', () => {
     assertProperty(
       pathArbitrary,
@@ -42,7 +46,11 @@ describe('signatureSchema', () => {
     'M0 0L0 241',
     'M0 0L',
     'M1.2.3 4',
-  ])('rejects %s', path => {
+    'M10,,10',
+    'M10\u00A010',
+    'M10\v10',
+    'M10 10\u2003L90 90',
+  ])('rejects %j', path => {
     expect(getFieldError(signatureSchema, path)).toBe('signature_invalid');
   });
 
