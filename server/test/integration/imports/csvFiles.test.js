@@ -4,6 +4,7 @@ import { gzipSync } from 'node:zlib';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test, vi } from 'vitest';
+import { officerPositions } from '../../../src/db/schema/index.js';
 import {
   importContent,
   importExample,
@@ -11,8 +12,10 @@ import {
   readExample,
   writeTemporaryFile,
 } from '../../support/importFiles.js';
+import { testServer } from '../../support/testServer.js';
 
 const DUES_HEADER = 'member_number,month,amount';
+const OFFICERS_HEADER = 'affiliate_number,title,person_name,start_date';
 
 const csv = await readExample('members');
 const rows = Papa.parse(csv.trim()).data;
@@ -32,6 +35,8 @@ test.each([
   ['a UTF-8 BOM', `\uFEFF${csv}`],
   ['UTF-16LE encoding', iconv.encode(csv, 'utf-16le', { addBOM: true })],
   ['UTF-16BE encoding', iconv.encode(csv, 'utf-16be', { addBOM: true })],
+  ['UTF-16LE encoding and no BOM', iconv.encode(csv, 'utf-16le')],
+  ['UTF-16BE encoding and no BOM', iconv.encode(csv, 'utf-16be')],
   ['Windows-1252 encoding', iconv.encode(csv, 'windows-1252')],
   ['decomposed accents', csv.normalize('NFD')],
   ['reversed columns', Papa.unparse(rows.map(row => row.toReversed()))],
@@ -69,6 +74,32 @@ test('reads Windows-1252 punctuation', async () => {
   const content = iconv.encode(await readExample('affiliates'), 'windows-1252');
 
   expect(await importContent('affiliates', content)).toMatchObject({ unchangedCount: 3 });
+});
+
+test('keeps the ñ in a Windows-1252 list of Spanish names', async () => {
+  await importExample('affiliates');
+  const names = ['Andrés Medina', 'Sofía de la Cruz', 'César Núñez'];
+  const lines = names.map(name => `214,Trustee,${name},2024-01-01\n`);
+
+  await importContent(
+    'officers',
+    iconv.encode(`${OFFICERS_HEADER}\n${lines.join('')}`, 'windows-1252'),
+  );
+
+  const positions = await testServer.db.select().from(officerPositions);
+  expect(positions.map(position => position.personName).sort()).toEqual(names.sort());
+});
+
+test('rejects only the Windows-1252 row that was appended to a UTF-8 file', async () => {
+  await importExample('affiliates');
+  const content = Buffer.concat([
+    Buffer.from(`${OFFICERS_HEADER}\n214,Trustee,José Muñoz,2024-01-01\n`),
+    iconv.encode('214,Auditor,René Roy,2024-01-01\n', 'windows-1252'),
+  ]);
+
+  await expect(importContent('officers', content)).rejects.toThrow(
+    /^Row 3, column person_name: A character could not be decoded.*\n1 error/,
+  );
 });
 
 test('accepts a header without rows', async () => {

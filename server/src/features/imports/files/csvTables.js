@@ -1,6 +1,5 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { decodeText } from './encodings.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const QUOTE_ERROR = 'A quoted value has no closing quote, or has a quote that is not doubled.';
@@ -29,6 +28,6 @@ function createCsvTable(text, delimiter) {
  * guess counts cells per row, which a title or a decimal comma defeats.
  */
 export function readCsvTables(buffer) {
-  const text = iconv.decode(buffer, chardet.detect(buffer)).replace(/\r\n?/g, '\n');
+  const text = decodeText(buffer).replace(/\r\n?/g, '\n');
   return DELIMITERS.map(delimiter => createCsvTable(text, delimiter));
 }
