@@ -1,5 +1,5 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { duesPayments } from '../../../src/db/schema/index.js';
 import { createAffiliate } from '../../support/factories.js';
@@ -66,16 +66,35 @@ test('rejects a number that has more digits than Excel keeps', async () => {
   ).rejects.toThrow('Row 2, column member_number: This number lost digits in scientific notation');
 });
 
-test('rejects an error cell, which would otherwise clear a stored value', async () => {
-  const entries = unzipSync(await createWorkbook({ Roster: buildMemberSheet({ phone: 1 }) }));
-  const sheetPath = 'xl/worksheets/sheet1.xml';
-  entries[sheetPath] = strToU8(
-    strFromU8(entries[sheetPath]).replace(/<c r="I2".*?<\/c>/, '<c r="I2" t="e"><v>#N/A</v></c>'),
-  );
+describe('a formula in an optional column', () => {
+  async function importPhoneCell(cellXml) {
+    const entries = unzipSync(await createWorkbook({ Roster: buildMemberSheet({ phone: 1 }) }));
+    const sheetPath = 'xl/worksheets/sheet1.xml';
+    entries[sheetPath] = strToU8(
+      strFromU8(entries[sheetPath]).replace(/<c r="I2".*?<\/c>/, cellXml),
+    );
+    return importContent('members', zipSync(entries));
+  }
 
-  await expect(importContent('members', zipSync(entries))).rejects.toThrow(
-    'Row 2, column phone: This is a spreadsheet error code.',
-  );
+  test.each([
+    ['<c r="I2"><f>Z2</f><v>3125550151</v></c>', '3125550151'],
+    ['<c r="I2" t="str"><f>Z2</f><v></v></c>', null],
+  ])('%s gives its saved result, %s', async (cellXml, phone) => {
+    await importPhoneCell(cellXml);
+
+    expect(await listStoredMembers()).toMatchObject([{ phone }]);
+  });
+
+  test.each([
+    '<c r="I2" t="e"><v>#N/A</v></c>',
+    '<c r="I2"><f>Z2</f></c>',
+    '<c r="I2" s="0"><f>Z2</f><v></v></c>',
+    '<c t="n" r="I2"><f t="shared" si="0"/><v /></c>',
+  ])('%s is rejected, because it would clear a stored value', async cellXml => {
+    await expect(importPhoneCell(cellXml)).rejects.toThrow(
+      'Row 2, column phone: This is a spreadsheet error code or a formula with no result.',
+    );
+  });
 });
 
 test('numbers rows as the sheet does after empty rows and a title', async () => {

@@ -38,7 +38,9 @@ export function parseCell(cell, column, dateParsers) {
     throw new CellError('This looks like a full SSN. Only ssn_last4 is stored: 4 digits.');
   }
   if (SPREADSHEET_ERROR_PATTERN.test(text)) {
-    throw new CellError('This is a spreadsheet error code. Correct the formula.');
+    throw new CellError(
+      'This is a spreadsheet error code or a formula with no result. Correct or recalculate it.',
+    );
   }
   if (UNDECODED_CHARACTER_PATTERN.test(text)) {
     throw new CellError('A character could not be decoded. Retype it and save the file as UTF-8.');

@@ -5,6 +5,9 @@ import { assertSizeLimit, MAX_UNPACKED_XLSX_MEGABYTES } from './sizeLimits.js';
 
 const EXCEL_PRECISION = 15;
 const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*\bt=)"e"/g;
+// A cell with a formula and no value. An empty value of type `str` is a result: the empty string.
+const UNCALCULATED_CELL_PATTERN =
+  /<((?:\w+:)?)c (?![^<>]*\bt="str")[^<>]*?\b(r="\w+")[^<>]*><\1f\b[^<>]*>(?:[^<>]*<\/\1f>)?(?:<\1v ?\/>|<\1v><\/\1v>)?<\/\1c>/g;
 
 /** Sums the sizes in the archive's directory, without inflating any entry. */
 async function getUnpackedByteCount(buffer) {
@@ -19,14 +22,20 @@ async function getUnpackedByteCount(buffer) {
 }
 
 /**
- * read-excel-file reads a formula error such as #N/A as an empty cell, which would clear a stored
- * value. Retyping those cells as text gives them the row error that they get in a CSV file.
+ * read-excel-file reads a formula that has an error or no saved result as an empty cell, which
+ * would clear a stored value. As text such as #N/A, the cell gets a row error, as in a CSV file.
  */
+function convertFailedFormulasToText(sheetXml) {
+  return sheetXml
+    .replace(UNCALCULATED_CELL_PATTERN, '<$1c $2 t="str"><$1v>#N/A</$1v></$1c>')
+    .replace(ERROR_CELL_PATTERN, '$1"str"');
+}
+
 async function readSheets(buffer) {
   const entries = unzipSync(buffer);
   for (const name of Object.keys(entries).filter(key => key.startsWith('xl/worksheets/'))) {
     const xml = Buffer.from(entries[name]).toString();
-    entries[name] = Buffer.from(xml.replace(ERROR_CELL_PATTERN, '$1"str"'));
+    entries[name] = Buffer.from(convertFailedFormulasToText(xml));
   }
   return readExcelFile(Buffer.from(zipSync(entries, { level: 0 })));
 }
