@@ -50,6 +50,14 @@ describe('reminders to an affiliate with no reports', () => {
     expect(await runReminderJob(DUE_SOON_DATE)).toMatchObject([{ language, subject }]);
   });
 
+  test('greet the officer by name', async () => {
+    await createUser({ affiliateId, fullName: 'Dana Walsh', language: 'es' });
+
+    const [message] = await runReminderJob(DUE_SOON_DATE);
+
+    expect(message.paragraphs[0]).toBe('Hola, Dana Walsh:');
+  });
+
   test('are sent only on June 15 and 21, and only for May, by a run on each day of June', async () => {
     await createUser({ affiliateId });
     const sentMail = [];
@@ -136,7 +144,7 @@ describe('the affiliates that are reminded about May', () => {
   );
 });
 
-describe('two job queues with workers on one database', () => {
+describe('two job queues in one process, with workers on one database', () => {
   async function startQueueWithWorkers(mailTransport) {
     const { config, logger } = testServer;
     const db = openDatabase(config.databaseUrl, logger);

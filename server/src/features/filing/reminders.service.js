@@ -54,7 +54,7 @@ function buildReminderMail({ type, month, dueDate }, affiliate, { fullName, emai
     language,
     subject: t(`reminders.${type}.subject`, values),
     paragraphs: [
-      t('reminders.greeting', { name: fullName }),
+      t('mail:greeting', { name: fullName }),
       t(`reminders.${type}.body`, values),
       t('reminders.instructions'),
     ],
