@@ -4,6 +4,7 @@ import { auditEvents } from '../../src/db/schema/index.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createAffiliate, createOfficerPosition } from '../support/factories.js';
 import { runWithTableLock, waitForBlockedQueries } from '../support/locks.js';
+import { countParallelStatuses } from '../support/parallelRequests.js';
 import { testServer } from '../support/testServer.js';
 
 let adminClient;
@@ -76,10 +77,7 @@ describe('POST /affiliates', () => {
   });
 
   test('creates one affiliate for 20 parallel requests', async () => {
-    const responses = await Promise.all(Array.from({ length: 20 }, () => postAffiliate()));
-
-    expect(responses.filter(response => response.status === 201)).toHaveLength(1);
-    expect(responses.filter(response => response.status === 409)).toHaveLength(19);
+    expect(await countParallelStatuses(20, () => postAffiliate())).toEqual({ 201: 1, 409: 19 });
   });
 
   test('rejects a local as the parent', async () => {

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { createApiClient } from '../support/apiClient.js';
+import { createApiClient, readSuccessBody } from '../support/apiClient.js';
 import { createAffiliate, createRates } from '../support/factories.js';
 import { createAffiliateWithReport } from '../support/filedReports.js';
 import { buildPctReport } from '../support/requestBodies.js';
@@ -15,7 +15,9 @@ async function getMayFilingStatus() {
 
 async function resubmitForMay({ id, affiliateId, version }) {
   const officerClient = await createApiClient({ role: 'officer', affiliateId });
-  await officerClient.put(`/pct-reports/${id}`, buildPctReport({ month: '2026-05-01', version }));
+  await readSuccessBody(
+    officerClient.put(`/pct-reports/${id}`, buildPctReport({ month: '2026-05-01', version })),
+  );
 }
 
 beforeEach(async () => {

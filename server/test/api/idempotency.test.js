@@ -1,9 +1,9 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { auditEvents, pctLines, pctReports, users } from '../../src/db/schema/index.js';
+import { auditEvents, pctLines, pctReports } from '../../src/db/schema/index.js';
 import { signInUser } from '../support/apiClient.js';
-import { createAffiliate, createRates } from '../support/factories.js';
+import { createAffiliate, createRates, updateUserRow } from '../support/factories.js';
 import { runWithTableLock, waitForBlockedQueries } from '../support/locks.js';
+import { countParallelStatuses } from '../support/parallelRequests.js';
 import { buildOfficerUpdate, buildPctReport } from '../support/requestBodies.js';
 import {
   clients,
@@ -19,10 +19,6 @@ beforeEach(setUpSubmissionTest);
 
 function postReport(overrides) {
   return clients.officer.post('/pct-reports', buildPctReport(overrides), KEY_HEADER);
-}
-
-function updateOfficer(values) {
-  return testServer.db.update(users).set(values).where(eq(users.id, clients.officer.user.id));
 }
 
 describe.each(SUBMISSION_RESOURCES)('a repeated key on $path', resource => {
@@ -67,12 +63,9 @@ describe.each(SUBMISSION_RESOURCES)('a repeated key on $path', resource => {
 
 describe('Idempotency-Key', () => {
   test('gives one report and no error for 50 parallel submissions with one key', async () => {
-    const responses = await Promise.all(Array.from({ length: 50 }, () => postReport()));
+    const countByStatus = await countParallelStatuses(50, () => postReport());
 
-    expect(responses.map(response => response.status).sort()).toEqual([
-      ...Array(49).fill(200),
-      201,
-    ]);
+    expect(countByStatus).toEqual({ 200: 49, 201: 1 });
     expect(await testServer.db.$count(pctReports)).toBe(1);
     expect(await testServer.db.$count(auditEvents)).toBe(1);
   });
@@ -124,7 +117,7 @@ describe('a replay', () => {
 
   test('succeeds after the officer becomes staff', async () => {
     await postReport();
-    await updateOfficer({ role: 'staff' });
+    await updateUserRow(clients.officer.user, { role: 'staff' });
 
     expect((await postReport()).status).toBe(200);
   });
@@ -171,7 +164,7 @@ describe('a replay', () => {
 
   test('returns 404 after the user moves to another affiliate', async () => {
     await postReport();
-    await updateOfficer({ affiliateId: (await createAffiliate()).id });
+    await updateUserRow(clients.officer.user, { affiliateId: (await createAffiliate()).id });
 
     expect((await postReport()).status).toBe(404);
   });

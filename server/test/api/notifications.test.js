@@ -1,8 +1,6 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { LANGUAGES } from '../../contract/enums.js';
-import { users } from '../../src/db/schema/index.js';
-import { createAffiliate, createUser } from '../support/factories.js';
+import { createAffiliate, createUser, updateUserRow } from '../support/factories.js';
 import { listQueuedMail } from '../support/queuedMail.js';
 import { buildPctReport } from '../support/requestBodies.js';
 import {
@@ -13,7 +11,6 @@ import {
   REVIEW_COMMENT,
   setUpSubmissionTest,
 } from '../support/submissions.js';
-import { testServer } from '../support/testServer.js';
 
 beforeEach(setUpSubmissionTest);
 
@@ -22,10 +19,6 @@ async function listRecipients(subjectPrefix) {
   return messages
     .filter(message => message.subject.startsWith(subjectPrefix))
     .map(message => message.to.address);
-}
-
-function updateUser({ user }, values) {
-  return testServer.db.update(users).set(values).where(eq(users.id, user.id));
 }
 
 describe('a draft that is ready for signature', () => {
@@ -54,7 +47,7 @@ describe('a draft that is ready for signature', () => {
   });
 
   test('is announced in each recipient’s language', async () => {
-    await updateUser(clients.officer, { language: 'es' });
+    await updateUserRow(clients.officer.user, { language: 'es' });
     await createUser({ affiliateId: clients.officer.affiliateId, language: 'fr' });
 
     await createSubmission(PCT_REPORT, { status: 'draft', month: '2026-05-01' });
@@ -119,7 +112,7 @@ describe('a decision on a report that staff drafted and an officer signed', () =
   });
 
   test('skips a deactivated signer', async () => {
-    await updateUser(clients.officer, { active: false });
+    await updateUserRow(clients.officer.user, { active: false });
 
     await acceptReport();
 
@@ -127,7 +120,7 @@ describe('a decision on a report that staff drafted and an officer signed', () =
   });
 
   test('skips an author who moved to another affiliate', async () => {
-    await updateUser(clients.staff, { affiliateId: (await createAffiliate()).id });
+    await updateUserRow(clients.staff.user, { affiliateId: (await createAffiliate()).id });
 
     await acceptReport();
 
@@ -135,7 +128,7 @@ describe('a decision on a report that staff drafted and an officer signed', () =
   });
 
   test('notifies a signer who became an admin', async () => {
-    await updateUser(clients.officer, { role: 'admin', affiliateId: null });
+    await updateUserRow(clients.officer.user, { role: 'admin', affiliateId: null });
 
     await acceptReport();
 
@@ -168,7 +161,7 @@ test.each(['$t(nextStep.draft)', '{{affiliate}}', 'O’Neil & <Sons> $&'])(
 test.each(LANGUAGES)(
   'no message in language %s has an unresolved key or placeholder',
   async language => {
-    await updateUser(clients.officer, { language });
+    await updateUserRow(clients.officer.user, { language });
     const monthByStatus = { draft: '2026-03-01', returned: '2026-04-01', accepted: '2026-05-01' };
     for (const [status, month] of Object.entries(monthByStatus)) {
       await createSubmission(PCT_REPORT, { status, month });

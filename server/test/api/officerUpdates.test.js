@@ -51,7 +51,7 @@ describe('POST /officer-updates', () => {
     expect(update).toMatchObject({ positionId: null, position: null });
   });
 
-  test('marks a position of another affiliate', async () => {
+  test('rejects a position of another affiliate', async () => {
     const { id: positionId } = await createOfficerPosition({
       affiliateId: (await createAffiliate()).id,
     });
@@ -64,7 +64,7 @@ describe('POST /officer-updates', () => {
     expect(response.body.fieldErrors).toEqual({ positionId: 'position_required' });
   });
 
-  test('marks a removal whose personName is not the outgoing officer', async () => {
+  test('rejects a removal whose personName is not the outgoing officer', async () => {
     const response = await clients.officer.post(
       '/officer-updates',
       buildOfficerUpdate({ changeType: 'remove', positionId: position.id, personName: 'Lee Park' }),
@@ -73,7 +73,7 @@ describe('POST /officer-updates', () => {
     expect(response.body.fieldErrors).toEqual({ personName: 'invalid' });
   });
 
-  test('marks a removal whose title is not the position’s', async () => {
+  test('rejects a removal whose title is not the position’s', async () => {
     const response = await clients.officer.post(
       '/officer-updates',
       buildOfficerUpdate({
@@ -87,7 +87,17 @@ describe('POST /officer-updates', () => {
     expect(response.body.fieldErrors).toEqual({ title: 'invalid' });
   });
 
-  test('marks an effectiveDate before the position’s startDate', async () => {
+  test('accepts a removal whose title differs from the position’s only in case', async () => {
+    const update = await createUpdate({
+      changeType: 'remove',
+      personName: 'Pat Nguyen',
+      title: 'PRESIDENT',
+    });
+
+    expect(update).toMatchObject({ status: 'submitted', position: { title: 'President' } });
+  });
+
+  test('rejects an effectiveDate before the position’s startDate', async () => {
     const response = await clients.officer.post(
       '/officer-updates',
       buildOfficerUpdate({

@@ -3,7 +3,6 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { users } from '../../src/db/schema/index.js';
 import { listAuditEvents } from '../../src/features/audit/audit.service.js';
 import {
-  countParallelStatuses,
   logIn,
   NEW_PASSWORD,
   PASSWORD,
@@ -16,6 +15,7 @@ import { advanceClock } from '../support/clock.js';
 import { createUser } from '../support/factories.js';
 import { runWithTableLock } from '../support/locks.js';
 import { deliverQueuedMail } from '../support/mailDelivery.js';
+import { countParallelStatuses } from '../support/parallelRequests.js';
 import { testServer } from '../support/testServer.js';
 
 const EMAIL = 'ann@union.example';

@@ -136,7 +136,7 @@ describe('rates', () => {
     expect(response.body.totalCents).toBe(425_000);
   });
 
-  test('marks a month before the first rate', async () => {
+  test('rejects a month before the first rate', async () => {
     const response = await postReport({ month: '2024-12-01' });
 
     expect(response.body.fieldErrors).toEqual({ month: 'month_without_rates' });

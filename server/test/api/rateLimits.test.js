@@ -4,7 +4,6 @@ import { createApp } from '../../src/app.js';
 import { users } from '../../src/db/schema/index.js';
 import {
   buildUserInput,
-  countParallelStatuses,
   logIn,
   NEW_PASSWORD,
   PASSWORD,
@@ -14,6 +13,7 @@ import {
 import { anonymousClient, createApiClient } from '../support/apiClient.js';
 import { advanceClock } from '../support/clock.js';
 import { createUser } from '../support/factories.js';
+import { countParallelStatuses } from '../support/parallelRequests.js';
 import { testServer } from '../support/testServer.js';
 
 const EMAIL = 'dana@union.example';

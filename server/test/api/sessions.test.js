@@ -45,8 +45,9 @@ describe('POST /auth/login', () => {
     const { body } = await logIn(user.email, PASSWORD);
 
     const [session] = await testServer.db.select().from(sessions);
-    expect(Object.values(session)).not.toContain(body.accessToken);
-    expect(Object.values(session)).not.toContain(body.refreshToken);
+    const sessionText = Object.values(session).join();
+    expect(sessionText).not.toContain(body.accessToken);
+    expect(sessionText).not.toContain(body.refreshToken);
   });
 
   test('starts no session with a password that is replaced during the request', async () => {

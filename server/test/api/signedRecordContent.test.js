@@ -1,8 +1,12 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { pctRates, users } from '../../src/db/schema/index.js';
-import { createApiClient } from '../support/apiClient.js';
-import { createAffiliate, createOfficerPosition, createRates } from '../support/factories.js';
+import { pctRates } from '../../src/db/schema/index.js';
+import { createApiClient, readSuccessBody } from '../support/apiClient.js';
+import {
+  createAffiliate,
+  createOfficerPosition,
+  createRates,
+  updateUserRow,
+} from '../support/factories.js';
 import { createAffiliateWithReport } from '../support/filedReports.js';
 import { extractPdfText } from '../support/pdfText.js';
 import { buildLines, buildOfficerUpdate, buildPctReport } from '../support/requestBodies.js';
@@ -12,8 +16,8 @@ let officerClient;
 
 /** Submits a record and returns the URL of its PDF. */
 async function submitRecord(path, body) {
-  const response = await officerClient.post(path, body);
-  return `${path}/${response.body.id}/pdf`;
+  const { id } = await readSuccessBody(officerClient.post(path, body));
+  return `${path}/${id}/pdf`;
 }
 
 const submitReport = overrides => submitRecord('/pct-reports', buildPctReport(overrides));
@@ -103,10 +107,10 @@ describe('the PDF of a PCT report', () => {
     const url = await submitReport();
     const originalText = await getPdfText(url);
 
-    await testServer.db
-      .update(users)
-      .set({ fullName: 'Thảo Walsh', email: 'walsh@union.example' })
-      .where(eq(users.id, officerClient.user.id));
+    await updateUserRow(officerClient.user, {
+      fullName: 'Thảo Walsh',
+      email: 'walsh@union.example',
+    });
 
     expect(await getPdfText(url)).toBe(originalText);
   });

@@ -75,7 +75,7 @@ test.each([
   ['status=draft&status=returned', { status: 'invalid' }],
   ['month=2026-13-01', { month: 'month_invalid' }],
   ['authorId=7', { authorId: 'invalid' }],
-])('marks the invalid parameter in %s', async (query, expectedFieldErrors) => {
+])('reports the invalid parameter in %s', async (query, expectedFieldErrors) => {
   const response = await clients.officer.get(`/pct-reports?${query}`);
 
   expect(response.body.fieldErrors).toEqual(expectedFieldErrors);

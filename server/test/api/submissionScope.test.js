@@ -119,7 +119,7 @@ describe.each(SUBMISSION_RESOURCES)('scope of $path', resource => {
   test.each([
     ['missing', undefined],
     ['unknown', randomUUID()],
-  ])('marks an admin’s affiliateId that is %s', async (description, affiliateId) => {
+  ])('rejects an admin’s affiliateId that is %s', async (description, affiliateId) => {
     const response = await clients.admin.post(path, buildBody({ affiliateId }));
 
     expect(response.body.fieldErrors).toEqual({ affiliateId: 'affiliate_required' });

@@ -1,6 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { users } from '../../src/db/schema/index.js';
+import { updateUserRow } from '../support/factories.js';
 import { SIGNATURE_SVG } from '../support/requestBodies.js';
 import {
   clients,
@@ -8,7 +7,7 @@ import {
   setUpSubmissionTest,
   SUBMISSION_RESOURCES,
 } from '../support/submissions.js';
-import { TEST_START_TIME, testServer } from '../support/testServer.js';
+import { TEST_START_TIME } from '../support/testServer.js';
 
 const UNSIGNED_FIELDS = {
   signatureSvg: null,
@@ -37,11 +36,11 @@ describe.each(SUBMISSION_RESOURCES)('signatures on $path', resource => {
   });
 
   test('keeps the signer’s name and e-mail address after the account changes', async () => {
-    const { id, signerId } = await createSubmission(resource);
-    await testServer.db
-      .update(users)
-      .set({ fullName: 'Dana Reyes', email: 'reyes@union.example' })
-      .where(eq(users.id, signerId));
+    const { id } = await createSubmission(resource);
+    await updateUserRow(clients.officer.user, {
+      fullName: 'Dana Reyes',
+      email: 'reyes@union.example',
+    });
 
     const response = await clients.admin.get(`${path}/${id}`);
 

@@ -4,6 +4,7 @@ import { users } from '../../src/db/schema/index.js';
 import { listAuditEvents } from '../../src/features/audit/audit.service.js';
 import { deactivateUser, updateUser } from '../../src/features/users/userWrites.service.js';
 import {
+  createOfficerAndStaffClients,
   logIn,
   PASSWORD,
   refreshSession,
@@ -20,9 +21,7 @@ let staffClient;
 let affiliateId;
 
 beforeEach(async () => {
-  officerClient = await createApiClient({ role: 'officer' });
-  affiliateId = officerClient.affiliateId;
-  staffClient = await createApiClient({ role: 'staff', affiliateId, password: PASSWORD });
+  ({ officerClient, staffClient, affiliateId } = await createOfficerAndStaffClients());
 });
 
 function deactivateStaff() {

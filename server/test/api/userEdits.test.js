@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { auditEvents } from '../../src/db/schema/index.js';
 import {
-  countParallelStatuses,
+  createOfficerAndStaffClients,
   editUser,
   logIn,
   PASSWORD,
@@ -12,6 +12,7 @@ import {
 import { createApiClient } from '../support/apiClient.js';
 import { createAffiliate, createUser } from '../support/factories.js';
 import { deliverQueuedMail, getRecipientAddress } from '../support/mailDelivery.js';
+import { countParallelStatuses } from '../support/parallelRequests.js';
 import { testServer } from '../support/testServer.js';
 
 let officerClient;
@@ -19,14 +20,9 @@ let staffClient;
 let affiliateId;
 
 beforeEach(async () => {
-  officerClient = await createApiClient({ role: 'officer' });
-  affiliateId = officerClient.affiliateId;
-  staffClient = await createApiClient({
-    role: 'staff',
-    affiliateId,
+  ({ officerClient, staffClient, affiliateId } = await createOfficerAndStaffClients({
     email: 'old@union.example',
-    password: PASSWORD,
-  });
+  }));
 });
 
 describe('PUT /users/:id', () => {

@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { auditEvents } from '../../src/db/schema/index.js';
-import {
-  buildUserInput,
-  countParallelStatuses,
-  logIn,
-  NEW_PASSWORD,
-  setPassword,
-} from '../support/accountRequests.js';
+import { buildUserInput, logIn, NEW_PASSWORD, setPassword } from '../support/accountRequests.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createAffiliate, createUser } from '../support/factories.js';
 import { deliverQueuedMail, getLinkToken } from '../support/mailDelivery.js';
+import { countParallelStatuses } from '../support/parallelRequests.js';
 import { testServer } from '../support/testServer.js';
 
 let officerClient;

@@ -1,4 +1,5 @@
 // Inserts rows with valid defaults, so that a test states only the values that matter to it.
+import { eq } from 'drizzle-orm';
 import {
   affiliates,
   members,
@@ -43,6 +44,10 @@ export async function createUser({ role = 'officer', affiliateId, password, ...o
     passwordHash: password && (await hashPassword(password)),
     ...overrides,
   });
+}
+
+export async function updateUserRow({ id }, values) {
+  await testServer.db.update(users).set(values).where(eq(users.id, id));
 }
 
 export function createOfficerPosition(overrides) {

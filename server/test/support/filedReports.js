@@ -1,5 +1,5 @@
 // Files PCT reports through the API, so that each has its lines and audit events.
-import { createApiClient } from './apiClient.js';
+import { createApiClient, readSuccessBody } from './apiClient.js';
 import { createAffiliate } from './factories.js';
 import { buildPctReport } from './requestBodies.js';
 
@@ -14,17 +14,21 @@ export async function createAffiliateWithReport({
 } = {}) {
   const { id: affiliateId } = await createAffiliate(affiliate);
   const officerClient = await createApiClient({ role: 'officer', affiliateId });
-  const { body: report } = await officerClient.post(
-    '/pct-reports',
-    buildPctReport({ status: status === 'draft' ? 'draft' : 'submitted', ...reportOverrides }),
+  const report = await readSuccessBody(
+    officerClient.post(
+      '/pct-reports',
+      buildPctReport({ status: status === 'draft' ? 'draft' : 'submitted', ...reportOverrides }),
+    ),
   );
   const decision = { accepted: 'accept', returned: 'return' }[status];
   if (!decision) {
     return { officerClient, report };
   }
   const adminClient = await createApiClient({ role: 'admin', fullName: 'Morgan Reyes' });
-  const response = await adminClient.post(`/review/${report.id}/${decision}`, {
-    comment: 'Check the retirees',
-  });
-  return { officerClient, report: response.body };
+  const reviewedReport = await readSuccessBody(
+    adminClient.post(`/review/${report.id}/${decision}`, {
+      comment: 'Check the retirees',
+    }),
+  );
+  return { officerClient, report: reviewedReport };
 }

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import {
   affiliates,
@@ -9,6 +8,7 @@ import {
 import { runInTransaction } from '../../../src/db/transactions.js';
 import { createAffiliate, createOfficerPosition, createUser } from '../../support/factories.js';
 import { importRows } from '../../support/importFiles.js';
+import { waitForBlockedQueries } from '../../support/locks.js';
 import { testServer } from '../../support/testServer.js';
 
 const OFFICER_ROW = {
@@ -149,19 +149,12 @@ describe('after an officer update', () => {
     expect(await listPositions()).toEqual([position]);
   });
 
-  function countWaitingSessions() {
-    return testServer.db.$count(
-      sql`pg_stat_activity`,
-      sql`datname = current_database() and wait_event_type = 'Lock'`,
-    );
-  }
-
   test('waits for an acceptance that is in progress, and then skips its title', async () => {
     let importPromise;
     await runInTransaction(testServer, async ({ db }) => {
       await db.select().from(officerPositions).for('no key update');
       importPromise = importOfficers([{}]);
-      await vi.waitUntil(countWaitingSessions, { timeout: 30_000 });
+      await waitForBlockedQueries(1);
       await createUpdate({}, db);
     });
 
