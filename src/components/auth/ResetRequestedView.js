@@ -1,8 +1,7 @@
 // Follows a password reset request. The server does not reveal whether `email` has an account.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StatusHeading } from '../drafts/StatusHeading';
-import { AppText, Button, ScrollContent, StickyFooter, TextButton } from '../ui';
+import { AppText, Button, ScrollContent, StatusHeading, StickyFooter, TextButton } from '../ui';
 
 export const ResetRequestedView = ({ email, onEditEmail }) => {
   const { t } = useTranslation('auth');

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getDetailParams } from '../../hooks/useSubmissionNavigation';
 import { ROUTES } from '../../navigation/routes';
 import { SubmissionSummaryRow } from '../submissions/SubmissionSummaryRow';
-import { ListSection, ScrollContent } from '../ui';
+import { ListSection, ScrollContent, StatusHeading } from '../ui';
 import { DoneFooter } from './DoneFooter';
-import { StatusHeading } from './StatusHeading';
 
 export const ConfirmedDraftView = ({ submission }) => {
   const { t } = useTranslation('drafts');

@@ -17,10 +17,10 @@ import {
   ListSection,
   ScrollContent,
   SkeletonRows,
+  StatusHeading,
   StickyFooter,
 } from '../ui';
 import { DraftSummary } from './DraftSummary';
-import { StatusHeading } from './StatusHeading';
 import { VersionChoiceFooter } from './VersionChoiceFooter';
 
 export const FailedDraftView = ({ draft }) => {

@@ -4,10 +4,9 @@ import { useIsOffline } from '../../context/OfflineContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSubmissionNavigation } from '../../hooks/useSubmissionNavigation';
-import { InlineAlert, ListItem, ScrollContent } from '../ui';
+import { InlineAlert, ListItem, ScrollContent, StatusHeading } from '../ui';
 import { DoneFooter } from './DoneFooter';
 import { DraftSummary } from './DraftSummary';
-import { StatusHeading } from './StatusHeading';
 
 export const QueuedDraftView = ({ draft }) => {
   const { t } = useTranslation('drafts');

@@ -1,18 +1,17 @@
 // A member in the search results. `affiliate` is given when the search spans several affiliates.
 // It is two lines instead of a ListItem's two columns, which do not fit on a 360 dp phone.
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import { getAffiliateLabel } from '../../utils/affiliateText';
 import { getMemberName } from '../../utils/memberText';
-import { AppText, Avatar, Touchable, useIsStackedLayout } from '../ui';
+import { AppText, Avatar, Touchable, useIsStackedLayout, useRowStyles } from '../ui';
 import { MemberStatusLabel } from './MemberStatusLabel';
 
 export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
-  const styles = useStyles();
+  const rowStyles = useRowStyles();
   const { t } = useTranslation('members');
   const { formatShortMonth } = useFormatters();
   const { id, memberNumber, status, paidThrough } = member;
@@ -22,7 +21,7 @@ export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
     <Touchable
       aria-selected={isSelected || undefined}
       onPress={() => onSelect({ memberId: id })}
-      style={[styles.row, isSelected && styles.selectedRow]}
+      style={[rowStyles.row, isSelected && rowStyles.selectedRow]}
     >
       {!isStacked && <Avatar name={name} />}
       <View style={styles.lines}>
@@ -44,15 +43,8 @@ export const MemberRow = memo(({ member, affiliate, isSelected, onSelect }) => {
   );
 });
 
-const useStyles = createStyleHook(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  selectedRow: { backgroundColor: colors.primaryContainer },
-  lines: { flex: 1, paddingVertical: 10 },
+const styles = StyleSheet.create({
+  lines: { flex: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -62,4 +54,4 @@ const useStyles = createStyleHook(colors => ({
   },
   name: { flexGrow: 1, flexBasis: '50%' },
   stackedName: { flexBasis: '100%' },
-}));
+});

@@ -15,7 +15,7 @@ import {
 import { getCurrentDate } from '../../utils/calendarDate';
 import { showToast } from '../../utils/showToast';
 import { DiscardChangesGuard, MonthField } from '../forms';
-import { AppText, Button, ScrollContent, StickyFooter } from '../ui';
+import { AppText, AsyncActionFooter, ScrollContent } from '../ui';
 import { RateAmountField } from './RateAmountField';
 
 export const RateForm = ({ rates, monthWithoutRates, onSaved }) => {
@@ -55,13 +55,11 @@ export const RateForm = ({ rates, monthWithoutRates, onSaved }) => {
           />
         ))}
       </ScrollContent>
-      <StickyFooter errorMessage={errorMessage}>
-        <Button
-          label={t('common:save')}
-          isLoading={submitAction.isPending}
-          onPress={submitAction.run}
-        />
-      </StickyFooter>
+      <AsyncActionFooter
+        label={t('common:save')}
+        action={submitAction}
+        errorMessage={errorMessage}
+      />
       <DiscardChangesGuard form={form} />
     </FormProvider>
   );

@@ -1,13 +1,13 @@
 // One row. `trailing` moves below the title when large text leaves no room beside it.
 // `accessory` (a badge, check mark or icon button) always stays at the end. `leading` is
 // decorative, so it gives up its room to large text.
-import { useWindowDimensions, View } from 'react-native';
-import { createStyleHook } from '../../theme/createStyleHook';
-import { sizes, spacing } from '../../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useIsStackedLayout } from './PaneContext';
 import { Touchable } from './Touchable';
+import { useRowStyles } from './useRowStyles';
 
 // Room for the longest word of a title, at the default text size.
 const MIN_TEXTS_WIDTH = 120;
@@ -16,6 +16,7 @@ export const ListItem = ({
   isDestructive = false,
   title,
   titleColor = isDestructive ? 'error' : undefined,
+  isTitleSelectable,
   subtitle,
   subtitleColor,
   icon,
@@ -28,7 +29,7 @@ export const ListItem = ({
   hasChevron = Boolean(onPress) && !trailing && !isDestructive,
   ...containerProps
 }) => {
-  const styles = useStyles();
+  const rowStyles = useRowStyles();
   const { fontScale } = useWindowDimensions();
   const isStacked = useIsStackedLayout();
   const content = (
@@ -37,7 +38,7 @@ export const ListItem = ({
       {icon && <Icon name={icon} color={isSelected ? 'link' : iconColor} />}
       <View style={isStacked ? styles.stackedBody : styles.body}>
         <View style={!isStacked && [styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
-          <AppText variant="bodyMedium" color={titleColor}>
+          <AppText variant="bodyMedium" color={titleColor} selectable={isTitleSelectable}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
@@ -55,7 +56,7 @@ export const ListItem = ({
 
   if (!onPress) {
     return (
-      <View style={styles.row} {...containerProps}>
+      <View style={rowStyles.row} {...containerProps}>
         {content}
       </View>
     );
@@ -64,7 +65,7 @@ export const ListItem = ({
     <Touchable
       onPress={onPress}
       aria-selected={isSelected || undefined}
-      style={[styles.row, isSelected && styles.selected]}
+      style={[rowStyles.row, isSelected && rowStyles.selectedRow]}
       {...containerProps}
     >
       {content}
@@ -72,16 +73,7 @@ export const ListItem = ({
   );
 };
 
-const useStyles = createStyleHook(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.row,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-  selected: { backgroundColor: colors.primaryContainer },
+const styles = StyleSheet.create({
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -92,4 +84,4 @@ const useStyles = createStyleHook(colors => ({
   stackedBody: { flex: 1 },
   texts: { flexGrow: 1, flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '100%' },
-}));
+});

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useProfile } from '../../context/SessionContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { goBackIfFocused } from '../../navigation/screenActions';
 import { cacheUser } from '../../hooks/useUsers';
+import { goBackIfFocused } from '../../navigation/screenActions';
 import { userFormSchema } from '../../services/accountForms';
 import { showToast } from '../../utils/showToast';
 import { DiscardChangesGuard, TextField } from '../forms';
-import { Button, InlineAlert, ScrollContent, StickyFooter } from '../ui';
+import { AsyncActionFooter, InlineAlert, ScrollContent } from '../ui';
 import { RoleFields } from './RoleFields';
 
 function getFormValues({ fullName = '', email = '', role = 'staff', affiliateId }) {
@@ -65,13 +65,10 @@ export const UserForm = ({ user, initialValues }) => {
           <RoleFields />
         )}
       </ScrollContent>
-      <StickyFooter errorMessage={submitAction.errorMessage}>
-        <Button
-          label={t(user ? 'common:save' : 'form.sendInvite')}
-          isLoading={submitAction.isPending}
-          onPress={submitAction.run}
-        />
-      </StickyFooter>
+      <AsyncActionFooter
+        label={t(user ? 'common:save' : 'form.sendInvite')}
+        action={submitAction}
+      />
       <DiscardChangesGuard form={form} />
     </FormProvider>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { forgotPasswordInputSchema } from '../../../server/contract/accounts';
 import { ResetRequestedView } from '../../components/auth/ResetRequestedView';
 import { TextField } from '../../components/forms';
-import { AppText, Button, ScreenContainer, ScrollContent, StickyFooter } from '../../components/ui';
+import { AppText, AsyncActionFooter, ScreenContainer, ScrollContent } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
@@ -43,13 +43,7 @@ export const ForgotPasswordScreen = ({ route }) => {
           />
         </FormProvider>
       </ScrollContent>
-      <StickyFooter errorMessage={submitAction.errorMessage}>
-        <Button
-          label={t('reset.send')}
-          isLoading={submitAction.isPending}
-          onPress={submitAction.run}
-        />
-      </StickyFooter>
+      <AsyncActionFooter label={t('reset.send')} action={submitAction} />
     </ScreenContainer>
   );
 };

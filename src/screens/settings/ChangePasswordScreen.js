@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MIN_PASSWORD_LENGTH } from '../../../server/contract/limits';
 import { DiscardChangesGuard, PasswordField } from '../../components/forms';
-import { AppText, Button, ScreenContainer, ScrollContent, StickyFooter } from '../../components/ui';
+import { AppText, AsyncActionFooter, ScreenContainer, ScrollContent } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBackIfFocused } from '../../navigation/screenActions';
@@ -50,13 +50,7 @@ export const ChangePasswordScreen = ({ navigation }) => {
           />
         </FormProvider>
       </ScrollContent>
-      <StickyFooter errorMessage={submitAction.errorMessage}>
-        <Button
-          label={t('password.save')}
-          isLoading={submitAction.isPending}
-          onPress={submitAction.run}
-        />
-      </StickyFooter>
+      <AsyncActionFooter label={t('password.save')} action={submitAction} />
       <DiscardChangesGuard form={form} />
     </ScreenContainer>
   );

@@ -2,7 +2,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
-import { AppText, IconCircle } from '../ui';
+import { AppText } from './AppText';
+import { IconCircle } from './IconCircle';
 
 export const StatusHeading = ({ title, message, ...iconProps }) => {
   useAnnouncement(`${title} ${message}`);
