@@ -42,7 +42,6 @@ export const lightColors = {
   info: '#175CD3',
   infoContainer: '#EFF8FF',
   neutral: '#475467',
-  neutralContainer: '#EAECF0',
   backdrop: 'rgba(16, 24, 40, 0.5)',
 };
 
@@ -71,7 +70,6 @@ export const darkColors = {
   info: '#84CAFF',
   infoContainer: '#102A4C',
   neutral: '#C0C5CF',
-  neutralContainer: '#242B3A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 

@@ -3,19 +3,20 @@ import { darkAvatarColors, darkColors, lightAvatarColors, lightColors, typograph
 const AA_TEXT_RATIO = 4.5;
 const AA_GRAPHIC_RATIO = 3;
 
-const STATUS_COLORS = ['success', 'warning', 'error', 'info', 'neutral'];
-const ROW_TEXT_COLORS = ['onSurface', 'onSurfaceVariant', 'link', ...STATUS_COLORS];
+const ALERT_TONES = ['success', 'warning', 'error', 'info'];
+const ROW_TEXT_COLORS = ['onSurface', 'onSurfaceVariant', 'link', 'neutral', ...ALERT_TONES];
 
 const TEXT_COLORS_BY_BACKGROUND = {
   background: [...ROW_TEXT_COLORS, 'onSurfaceMuted'],
   surface: [...ROW_TEXT_COLORS, 'onSurfaceMuted'],
   surfaceVariant: ROW_TEXT_COLORS,
+  surfaceRaised: ['onSurface'],
   primaryContainer: ROW_TEXT_COLORS,
   primary: ['onPrimary'],
   destructive: ['onPrimary'],
   inverseSurface: ['inverseOnSurface'],
   signaturePaper: ['signatureInk', 'signatureCaption'],
-  ...Object.fromEntries(STATUS_COLORS.map(name => [`${name}Container`, [name, 'link']])),
+  ...Object.fromEntries(ALERT_TONES.map(name => [`${name}Container`, [name, 'link']])),
 };
 
 const TEXT_PAIRS = Object.entries(TEXT_COLORS_BY_BACKGROUND).flatMap(([background, textColors]) =>

@@ -1,4 +1,4 @@
-// An administrator's next jobs: setting up, reviewing, and following up on the month's reports.
+// An administrator's next tasks: setting up, reviewing, and following up on the month's reports.
 import { useTranslation } from 'react-i18next';
 import { useAdminOverview } from '../../hooks/useAdminOverview';
 import { RetryAlert } from '../query/RetryAlert';
@@ -8,7 +8,7 @@ import { ReviewQueueCard } from './ReviewQueueCard';
 import { SetupCard } from './SetupCard';
 
 export const AdminOverview = () => {
-  const { t } = useTranslation('filing');
+  const { t } = useTranslation('home');
   const { data, error, refetch } = useAdminOverview();
 
   if (error) {

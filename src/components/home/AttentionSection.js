@@ -32,7 +32,7 @@ export const AttentionSection = ({ submissions }) => {
   };
 
   return (
-    <ListSection title={t('attention')} testID="attention-section">
+    <ListSection title={t('attention')}>
       {submissions.filter(({ id }) => id !== dueReportId).map(renderSubmission)}
       {pendingCount > 0 && (
         <ListItem

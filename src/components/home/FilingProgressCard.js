@@ -10,7 +10,7 @@ import { Button } from '../ui';
 import { TaskCard } from './TaskCard';
 
 export const FilingProgressCard = ({ filingStatus }) => {
-  const { t, i18n } = useTranslation('filing');
+  const { t, i18n } = useTranslation('home');
   const { formatMonthName } = useFormatters();
   const navigation = useNavigation();
   const { month, dueDate, items } = filingStatus;

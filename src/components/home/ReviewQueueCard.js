@@ -7,7 +7,7 @@ import { Button, Icon } from '../ui';
 import { TaskCard } from './TaskCard';
 
 export const ReviewQueueCard = ({ countByKind }) => {
-  const { t } = useTranslation('filing', { keyPrefix: 'overview.review' });
+  const { t } = useTranslation('home', { keyPrefix: 'overview.review' });
   const navigation = useNavigation();
   const { pct_report: reportCount, officer_update: updateCount } = countByKind;
 

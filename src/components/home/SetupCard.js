@@ -27,7 +27,7 @@ const StepIcon = ({ isDone, isNext }) => {
 
 /** Each of `steps` is `{ name, isDone }`, and at least one is not done. */
 export const SetupCard = ({ steps, monthWithoutRates }) => {
-  const { t } = useTranslation('filing', { keyPrefix: 'overview.setup' });
+  const { t } = useTranslation('home', { keyPrefix: 'overview.setup' });
   const { formatMonth } = useFormatters();
   const navigation = useNavigation();
   const nextStep = steps.find(step => !step.isDone);

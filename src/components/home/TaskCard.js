@@ -1,4 +1,4 @@
-// A card on Home: a job, its status and, in `children`, the button that does it.
+// A card on Home: a task, its status and, in `children`, the button that does it.
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText, Card } from '../ui';

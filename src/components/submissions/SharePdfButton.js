@@ -5,7 +5,7 @@ import { useShareFile } from '../../hooks/useShareFile';
 import { Button } from '../ui';
 
 export const SharePdfButton = ({ submission }) => {
-  const { t } = useTranslation('filing');
+  const { t } = useTranslation('submissions');
   const { filesService } = useServices();
   const shareAction = useShareFile(signal =>
     filesService.downloadSubmissionPdf(submission, signal),

@@ -1,48 +1,23 @@
 // One report or update, with its signature, history and the actions that its status allows.
 // `summary` is the list's copy, which is shown while the full record loads or cannot be loaded.
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { canReturn, isEditable, isFiled } from '../../../server/contract/submissions';
 import { usePermission } from '../../context/SessionContext';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useListedSubmission } from '../../hooks/useSubmissions';
-import { spacing } from '../../theme/tokens';
-import { joinTexts } from '../../utils/joinTexts';
 import { OfficerUpdateContent } from '../officerUpdates/OfficerUpdateContent';
 import { PctReportContent } from '../pct/PctReportContent';
 import { QueryView } from '../query/QueryView';
 import { RetryAlert } from '../query/RetryAlert';
 import { NewVersionAlert } from '../review/NewVersionAlert';
 import { ReviewFooter } from '../review/ReviewFooter';
-import { SignatureCard } from '../signature/SignatureCard';
-import { ScrollContent, Section, SkeletonRows, useIsWideDetailPane } from '../ui';
+import { ScrollContent, SkeletonRows } from '../ui';
 import { EditFooter } from './EditFooter';
 import { SharePdfButton } from './SharePdfButton';
-import { SubmissionHistory } from './SubmissionHistory';
+import { SignatureAndHistory } from './SignatureAndHistory';
 
 const CONTENT_BY_KIND = { pct_report: PctReportContent, officer_update: OfficerUpdateContent };
-
-const SignatureAndHistory = ({ submission }) => {
-  const { t } = useTranslation('submissions');
-  const { formatTimestamp } = useFormatters();
-  const isWide = useIsWideDetailPane();
-  const { signatureSvg, signerName, signedAt, auditEvents } = submission;
-  return (
-    <View style={[styles.sections, isWide && styles.sideBySide]}>
-      {signatureSvg && (
-        <Section title={t('signature.title')} style={isWide && styles.column}>
-          <SignatureCard
-            path={signatureSvg}
-            caption={joinTexts(signerName, formatTimestamp(signedAt))}
-          />
-        </Section>
-      )}
-      <SubmissionHistory auditEvents={auditEvents} style={isWide && styles.column} />
-    </View>
-  );
-};
 
 /** `onClose` is called after the record is accepted, returned or deleted. */
 export const SubmissionDetail = ({ kind, id, summary, isReadOnly = false, onClose }) => {
@@ -104,9 +79,3 @@ export const SubmissionDetail = ({ kind, id, summary, isReadOnly = false, onClos
     </QueryView>
   );
 };
-
-const styles = StyleSheet.create({
-  sections: { gap: spacing.lg },
-  sideBySide: { flexDirection: 'row' },
-  column: { flex: 1 },
-});

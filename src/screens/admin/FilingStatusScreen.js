@@ -19,7 +19,7 @@ export const FilingStatusScreen = ({ route }) => {
   const { t, i18n } = useTranslation('filing');
   const [month, setMonth] = useState(route.params?.month ?? getPreviousMonth(getCurrentDate()));
   const query = useFilingStatus(month);
-  // The cached schedule gives the due date at once, so the header holds still while a month loads.
+  // The cached schedule gives the due date at once, so the header keeps its height during a load.
   const dueDay = useRateSchedule().data?.dueDay;
   const selection = useFilingSelection();
   const { reportId, affiliateId, clearSelection } = selection;

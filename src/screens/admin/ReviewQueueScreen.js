@@ -2,21 +2,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/query/PagedList';
+import { ReviewQueueRow } from '../../components/review/ReviewQueueRow';
 import { SubmissionListLayout } from '../../components/submissions/SubmissionListLayout';
-import { ListItem, SegmentedControl } from '../../components/ui';
+import { SegmentedControl } from '../../components/ui';
 import { useListSelection } from '../../hooks/useListSelection';
 import { getDetailParams } from '../../hooks/useSubmissionNavigation';
 import { useReviewQueue } from '../../hooks/useSubmissions';
 import { ROUTES } from '../../navigation/routes';
-import { getAffiliateLabel } from '../../utils/affiliateText';
-import { joinTexts } from '../../utils/joinTexts';
-import { formatDaysAgo } from '../../utils/relativeTime';
-import { formatReportTotal, getSubmissionTitle, ICON_BY_KIND } from '../../utils/submissionText';
 
 const KIND_FILTERS = ['all', 'pct_report', 'officer_update'];
 
 export const ReviewQueueScreen = () => {
-  const { t, i18n } = useTranslation('review');
+  const { t } = useTranslation('review');
   const [kindFilter, setKindFilter] = useState('all');
   const listSelection = useListSelection(ROUTES.submissionDetail);
   const query = useReviewQueue(kindFilter === 'all' ? undefined : kindFilter);
@@ -33,19 +30,8 @@ export const ReviewQueueScreen = () => {
   }));
 
   const renderSubmission = submission => (
-    <ListItem
-      icon={ICON_BY_KIND[submission.kind]}
-      title={joinTexts(
-        getAffiliateLabel(t, submission.affiliate),
-        getSubmissionTitle(i18n, submission),
-      )}
-      subtitle={joinTexts(
-        submission.kind === 'pct_report'
-          ? formatReportTotal(i18n, submission.totalCents)
-          : submission.personName,
-        formatDaysAgo(i18n, submission.submittedAt),
-      )}
-      hasChevron={false}
+    <ReviewQueueRow
+      submission={submission}
       isSelected={submission.id === listSelection.selection?.id}
       onPress={() => listSelection.selectItem(getDetailParams(submission))}
     />

@@ -1,4 +1,4 @@
-// The hub: the next job, what needs attention or is waiting on this device, and the features.
+// The next task, what needs attention or is waiting on this device, and a tile for each feature.
 import { StyleSheet, View } from 'react-native';
 import { useQueryClient } from '@tanstack/react-query';
 import { AdminOverview } from '../../components/home/AdminOverview';
