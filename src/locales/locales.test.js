@@ -6,6 +6,12 @@ import fr from './fr';
 
 const RESOURCES_BY_LANGUAGE = { en, es, fr };
 
+function listTexts(resources) {
+  return Object.values(resources).flatMap(value =>
+    typeof value === 'string' ? value : listTexts(value),
+  );
+}
+
 describe.each(LANGUAGES)('%s', language => {
   const resources = RESOURCES_BY_LANGUAGE[language];
   const serverCommon = require(`../../server/src/locales/${language}/common.json`);
@@ -22,4 +28,10 @@ describe.each(LANGUAGES)('%s', language => {
   ])('has the same %s as the server’s mail and files', (key, serverTexts) => {
     expect(resources.common[key]).toEqual(serverTexts);
   });
+});
+
+test('French text has no line break opportunity inside a number or before a sign', () => {
+  const breakableSpacePattern = /\d \d| [:$»]|« /;
+
+  expect(listTexts(fr).filter(text => breakableSpacePattern.test(text))).toEqual([]);
 });
