@@ -21,6 +21,10 @@ describe.each(LANGUAGES)('%s', language => {
     expect(findLocaleProblems(en, resources, language)).toEqual([]);
   });
 
+  test('formats every count as a number', () => {
+    expect(listTexts(resources).filter(text => text.includes('{{count}}'))).toEqual([]);
+  });
+
   test.each([
     ['officerTitles', serverRecords.officerTitles],
     ['categories', serverRecords.pct_report.categories],

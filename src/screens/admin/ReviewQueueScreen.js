@@ -5,6 +5,7 @@ import { PagedList } from '../../components/query/PagedList';
 import { ReviewQueueRow } from '../../components/review/ReviewQueueRow';
 import { SubmissionListLayout } from '../../components/submissions/SubmissionListLayout';
 import { SegmentedControl } from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useListSelection } from '../../hooks/useListSelection';
 import { getDetailParams } from '../../hooks/useSubmissionNavigation';
 import { useReviewQueue } from '../../hooks/useSubmissions';
@@ -14,6 +15,7 @@ const KIND_FILTERS = ['all', 'pct_report', 'officer_update'];
 
 export const ReviewQueueScreen = () => {
   const { t } = useTranslation('review');
+  const { formatInteger } = useFormatters();
   const [kindFilter, setKindFilter] = useState('all');
   const listSelection = useListSelection(ROUTES.submissionDetail);
   const query = useReviewQueue(kindFilter === 'all' ? undefined : kindFilter);
@@ -24,10 +26,13 @@ export const ReviewQueueScreen = () => {
     ...countByKind,
     all: countByKind.pct_report + countByKind.officer_update,
   };
-  const filterOptions = KIND_FILTERS.map(value => ({
-    value,
-    label: countByFilter ? `${t(`filter.${value}`)} ${countByFilter[value]}` : t(`filter.${value}`),
-  }));
+  const filterOptions = KIND_FILTERS.map(value => {
+    const name = t(`filter.${value}`);
+    return {
+      value,
+      label: countByFilter ? `${name} ${formatInteger(countByFilter[value])}` : name,
+    };
+  });
 
   const renderSubmission = submission => (
     <ReviewQueueRow

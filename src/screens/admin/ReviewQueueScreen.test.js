@@ -40,6 +40,17 @@ test('points out a large change from the previous month', async () => {
   expect(await screen.findByText('Full: from 120 to 1,200')).toBeOnTheScreen();
 });
 
+test('groups the thousands of a filter’s count', async () => {
+  const countByKind = { pct_report: 1200, officer_update: 34 };
+  mockServer.stubRoute('get', '/review-queue', (req, res) =>
+    res.json({ items: [], page: 1, hasMore: false, countByKind }),
+  );
+
+  await openReviewQueue();
+
+  expect(await screen.findByRole('radio', { name: 'All 1,234' })).toBeOnTheScreen();
+});
+
 test('shows a skeleton while loading', async () => {
   mockServer.stubRoute('get', '/review-queue', () => {});
 
