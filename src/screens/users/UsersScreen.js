@@ -25,8 +25,8 @@ export const UsersScreen = ({ navigation }) => {
   const [searchText, setSearchText] = useState('');
   const [affiliateId, setAffiliateId] = useState(null);
   const { selection, selectItem, clearSelection } = useListSelection(ROUTES.userDetail);
-  const q = useDebouncedValue(searchText.trim()) || undefined;
-  const query = useUserList({ q, affiliateId });
+  const filters = { q: useDebouncedValue(searchText.trim()) || undefined, affiliateId };
+  const query = useUserList(filters);
 
   const getEmptyText = (key, icon) => ({
     icon,
@@ -60,10 +60,12 @@ export const UsersScreen = ({ navigation }) => {
       onCloseDetail={clearSelection}
     >
       <PagedList
+        // Each search starts at the top.
+        key={JSON.stringify(filters)}
         query={query}
         renderItem={renderUser}
         skeleton={<Skeleton hasAvatars />}
-        emptyText={q ? getEmptyText('noMatches', 'search') : getEmptyText('empty', 'users')}
+        emptyText={filters.q ? getEmptyText('noMatches', 'search') : getEmptyText('empty', 'users')}
         offlineText={{ title: t('offlineTitle') }}
       />
       <StickyFooter>

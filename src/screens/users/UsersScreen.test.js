@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { toProfile } from '../../../dev/mock-server/queries';
 import {
   pressButton,
@@ -56,6 +57,21 @@ describe('list', () => {
     await typeText('Name or e-mail', 'zzz');
 
     expect(await screen.findByText('No users match.')).toBeOnTheScreen();
+  });
+
+  test('does not keep the scroll position on returning to a cached search', async () => {
+    await openUsers('admin');
+    await findRow('Dana Walsh');
+    await typeText('Name or e-mail', 'marcus');
+    await waitFor(() => expect(screen.queryByText('Dana Walsh')).toBeNull());
+    await findRow('Marcus Bell');
+    const previousList = screen.UNSAFE_getByType(FlatList).instance;
+
+    await typeText('Name or e-mail', '');
+
+    await findRow('Dana Walsh');
+    // The scroll position belongs to the list's instance.
+    expect(screen.UNSAFE_getByType(FlatList).instance === previousList).toBe(false);
   });
 
   test('lets an administrator filter by affiliate', async () => {
