@@ -106,7 +106,7 @@ describe('set-up', () => {
 });
 
 describe('loading', () => {
-  test('shows a skeleton until the server answers', async () => {
+  test('shows a skeleton until the server responds', async () => {
     mockServer.stubRoute('get', '/review-queue', () => {});
 
     await launchApp('admin');

@@ -18,18 +18,29 @@ async function selectAffiliate(name) {
   await pressButton(name, 'radio');
 }
 
-test('requires a choice when several officers share the title', async () => {
-  const position = { ...getPosition('Elena Cruz'), id: randomUUID(), personName: 'Lee Park' };
-  mockServer.store.officerPositions.push(position);
-  await openNewUpdate('officer');
-  await fillReplacement();
-  await pressButton('Submit');
-  expect(screen.getByText('Choose the outgoing officer.')).toBeOnTheScreen();
+describe('when several officers share the title', () => {
+  let position;
 
-  await selectOption('Outgoing officer', position.id);
-  await signAndSubmitUpdate();
+  beforeEach(async () => {
+    position = { ...getPosition('Elena Cruz'), id: randomUUID(), personName: 'Lee Park' };
+    mockServer.store.officerPositions.push(position);
+    await openNewUpdate('officer');
+    await fillReplacement();
+  });
 
-  expect(mockServer.store.submissions).toMatchObject([{ positionId: position.id }]);
+  test('requires a choice', async () => {
+    await pressButton('Submit');
+
+    expect(screen.getByText('Choose the outgoing officer.')).toBeOnTheScreen();
+  });
+
+  test('sends the chosen position', async () => {
+    await selectOption('Outgoing officer', position.id);
+
+    await signAndSubmitUpdate();
+
+    expect(mockServer.store.submissions).toMatchObject([{ positionId: position.id }]);
+  });
 });
 
 test('says so when nobody holds the title', async () => {

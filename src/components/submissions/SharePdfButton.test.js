@@ -19,7 +19,7 @@ async function waitForSharedFile() {
   return deviceAdapters.shareFile.mock.calls[0][0];
 }
 
-/** Starts a download that the server does not answer, and resolves to its Express response. */
+/** Starts a download to which the server does not respond, and resolves to its Express response. */
 async function startSuspendedDownload() {
   const responsePromise = new Promise(resolve =>
     mockServer.stubRoute('get', REPORT_PDF_PATH, (req, res) => resolve(res)),

@@ -109,6 +109,7 @@ describe('list', () => {
     await openFilingStatus();
 
     expect(await screen.findByText('0 of 5,000 affiliates filed')).toBeOnTheScreen();
+    expect(listRowTitles()).toContain('Local 0');
     expect(listRowTitles().length).toBeLessThan(100);
   });
 

@@ -97,13 +97,19 @@ describe('with a report and an update, on a tablet', () => {
     expect(screen.queryByText(REPORT_ROW)).not.toBeOnTheScreen();
   });
 
-  test('keeps the selection only while the filter includes it', async () => {
+  test('keeps a selection that the new filter includes', async () => {
     await pressButton(REPORT_ROW);
 
     await pressButton('Reports 1', 'radio');
+
     expect(screen.getByText('May 2026 PCT report')).toBeOnTheScreen();
+  });
+
+  test('clears a selection that the new filter excludes', async () => {
+    await pressButton(REPORT_ROW);
 
     await pressButton('Updates 1', 'radio');
+
     expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
   });
 
@@ -153,9 +159,13 @@ describe('with a report and an update, on a tablet', () => {
   });
 
   describe('a typed comment', () => {
-    beforeEach(async () => {
-      await pressButton(REPORT_ROW);
+    async function openReturnSheet(rowTitle) {
+      await pressButton(rowTitle);
       await pressButton('Return with comment');
+    }
+
+    beforeEach(async () => {
+      await openReturnSheet(REPORT_ROW);
       await typeText('Comment', 'Recount the retirees.');
     });
 
@@ -165,15 +175,21 @@ describe('with a report and an update, on a tablet', () => {
       expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Recount the retirees.');
     });
 
-    test('stays with its record while another is open', async () => {
+    test('does not appear on another record', async () => {
       await pressButton('Cancel');
-      await pressButton(UPDATE_ROW);
-      await pressButton('Return with comment');
-      expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
 
+      await openReturnSheet(UPDATE_ROW);
+
+      expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
+    });
+
+    test('is still there after another record was open', async () => {
       await pressButton('Cancel');
-      await pressButton(REPORT_ROW);
-      await pressButton('Return with comment');
+      await openReturnSheet(UPDATE_ROW);
+      await pressButton('Cancel');
+
+      await openReturnSheet(REPORT_ROW);
+
       expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Recount the retirees.');
     });
   });

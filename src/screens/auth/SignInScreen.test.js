@@ -64,14 +64,22 @@ describe('notices', () => {
     expect(await screen.findByText(INACTIVE_MESSAGE)).toBeOnTheScreen();
   });
 
-  test('tells a user whose session ended on the server, and fills in their e-mail', async () => {
+  test('tells a user whose session ended on the server', async () => {
     await storeSession('staff');
     mockServer.store.sessions = [];
 
     await launchApp();
 
     expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
-    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(accounts.staff.email);
+  });
+
+  test('fills in the e-mail address of the user whose session ended', async () => {
+    await storeSession('staff');
+    mockServer.store.sessions = [];
+
+    await launchApp();
+
+    expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(accounts.staff.email);
   });
 });
 

@@ -109,7 +109,16 @@ test('an edit keeps the values that were not changed', async () => {
 
   await typeText('Name', 'Riverbend Builders');
 
-  expect({ ...local, name: 'Riverbend Builders' }).toMatchObject(await saveForm());
+  expect(await saveForm()).toEqual({
+    type: 'local',
+    number: '88',
+    name: 'Riverbend Builders',
+    parentCouncilId: local.parentCouncilId,
+    address: local.address,
+    phone: local.phone,
+    email: local.email,
+    firstPctMonth: local.firstPctMonth,
+  });
 });
 
 test('the detail shows an edit', async () => {

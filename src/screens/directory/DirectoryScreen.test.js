@@ -93,6 +93,7 @@ describe('list', () => {
 
     await openDirectory();
 
+    expect(listAffiliateLabels()).toContain('Local 1000');
     expect(listAffiliateLabels().length).toBeLessThan(50);
   });
 

@@ -82,7 +82,7 @@ describe('the report that is due', () => {
     expect(screen.getByLabelText('Full members')).toHaveDisplayValue('120');
   });
 
-  test('gives way to the next due date once it is filed', async () => {
+  test('is replaced by the next due date once it is filed', async () => {
     mockServer.addSubmission('officer', 'pct_report', { month: '2026-05-01' });
 
     await launchApp('officer');
@@ -93,6 +93,7 @@ describe('the report that is due', () => {
   test('is not offered again while it is queued', async () => {
     await queueMayReportOffline();
 
+    expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
     expect(screen.queryByText('Due June 20')).toBeNull();
   });
 });
@@ -140,16 +141,26 @@ test('lists the pending drafts', async () => {
   );
 });
 
-test('lists a draft as recovered after a relaunch, until it is opened', async () => {
-  await startMayReport();
-  await screen.findByText('Saved');
-  await relaunchApp();
-  expect(screen.getByText('Recovered drafts')).toBeOnTheScreen();
+describe('a saved draft, after a relaunch', () => {
+  beforeEach(async () => {
+    await startMayReport();
+    await screen.findByText('Saved');
+    await relaunchApp();
+  });
 
-  await pressButton('May PCT report');
-  await pressButton('Back');
+  test('is listed as recovered', () => {
+    expect(screen.getByTestId('recovered-section')).toHaveTextContent(
+      /Recovered drafts.*May PCT report/,
+    );
+  });
 
-  expect(screen.queryByText('Recovered drafts')).toBeNull();
+  test('is no longer listed as recovered once it was opened', async () => {
+    await pressButton('May PCT report');
+    await pressButton('Back');
+
+    expect(screen.getByText('Pending drafts')).toBeOnTheScreen();
+    expect(screen.queryByText('Recovered drafts')).toBeNull();
+  });
 });
 
 test('says that a stored draft is unreadable', async () => {

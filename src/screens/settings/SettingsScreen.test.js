@@ -63,12 +63,19 @@ describe('profile', () => {
 });
 
 describe('language', () => {
-  test('translates the open screen and updates the server', async () => {
+  test('translates the open screen', async () => {
     await openSettings();
 
     await selectFrench();
 
     expect(screen.getByText('Changer le mot de passe')).toBeOnTheScreen();
+  });
+
+  test('sends the choice to the server', async () => {
+    await openSettings();
+
+    await selectFrench();
+
     await waitForServerLanguage('fr');
   });
 
@@ -175,13 +182,22 @@ describe('sign-out', () => {
     expect(screen.getByText('You’re signed out')).toBeOnTheScreen();
   });
 
-  test('asks first when a draft is unsent, and Cancel keeps the session', async () => {
+  test('asks first when a draft is unsent', async () => {
     await launchApp('officer');
     await saveReportDraft('120');
     await pressButton('Settings');
 
     await pressButton('Sign out');
+
     expect(screen.getByText(/^1 draft hasn’t been sent/)).toBeOnTheScreen();
+  });
+
+  test('keeps the session after Cancel', async () => {
+    await launchApp('officer');
+    await saveReportDraft('120');
+    await pressButton('Settings');
+    await pressButton('Sign out');
+
     await pressButton('Cancel');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
