@@ -13,7 +13,13 @@ async function changeAccess(officer, { fullName }, action) {
   await expect(officer.getText(`${action}d: ${fullName}`)).toBeVisible();
 }
 
-test('acceptance 10: a deactivated user is locked out', async ({ openDevice }) => {
+test('staff cannot manage users', async ({ openDevice }) => {
+  const staff = await openDevice('staff');
+
+  await expect(staff.getButton('Users and staff')).toHaveCount(0);
+});
+
+test('a deactivated user is locked out', async ({ openDevice }) => {
   await changeAccess(await openDevice('officer'), accounts.staff, 'Deactivate');
   const staff = await openDevice();
 

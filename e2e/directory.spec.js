@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 
-test('acceptance 9: the directory works offline', async ({ openDevice }) => {
+test('the directory works offline', async ({ openDevice }) => {
   const officer = await openDevice('officer');
   await officer.tapButton('Directory');
   await expect(officer.getButton('Council 3')).toBeVisible();

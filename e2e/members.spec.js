@@ -5,7 +5,7 @@ async function searchMembers(device, searchText) {
   await device.page.getByRole('searchbox').fill(searchText);
 }
 
-test('acceptance 8: membership search is scoped', async ({ openDevice }) => {
+test('an officer does not find a member of another local', async ({ openDevice }) => {
   const local214Officer = await openDevice('officer');
   await searchMembers(local214Officer, '2140146');
   await expect(local214Officer.getButton('José Martínez')).toBeVisible();

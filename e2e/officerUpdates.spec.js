@@ -11,32 +11,42 @@ async function fillReplacement(device) {
   await device.getInput('Reason').fill('Elected at the membership meeting.');
 }
 
+function getStrokes(device) {
+  return device.page.getByRole('dialog').locator('svg path');
+}
+
 async function openLocal214(device) {
   await device.tapButton('Directory');
   await device.page.getByLabel('Number, name or officer').fill('214');
   await device.tapButton('Local 214');
 }
 
-test('acceptance 6: the pad previews strokes, and a signature is required', async ({
-  openDevice,
-}) => {
+test('the pad previews strokes', async ({ openDevice }) => {
   const officer = await openDevice('officer');
   await fillReplacement(officer);
   await officer.tapButton('Tap to sign');
-  const strokes = officer.page.getByRole('dialog').locator('svg path');
-  await expect(strokes).toHaveCount(0);
+  await expect(getStrokes(officer)).toHaveCount(0);
 
   await officer.drawSignature();
-  await expect(strokes).toBeVisible();
 
+  await expect(getStrokes(officer)).toBeVisible();
+});
+
+test('an update is not submitted after its signature was cleared', async ({ openDevice }) => {
+  const officer = await openDevice('officer');
+  await fillReplacement(officer);
+  await officer.tapButton('Tap to sign');
+  await officer.drawSignature();
   await officer.tapButton('Clear');
-  await expect(strokes).toHaveCount(0);
+  await expect(getStrokes(officer)).toHaveCount(0);
   await officer.tapButton('Done');
+
   await officer.tapButton('Submit');
+
   await expect(officer.getText('Signature required')).toBeInViewport();
 });
 
-test('acceptance 7: a queued update is sent on reconnect', async ({ openDevice }) => {
+test('a queued update is sent on reconnect', async ({ openDevice }) => {
   const officer = await openDevice('officer');
   await fillReplacement(officer);
   await officer.setOffline(true);
