@@ -90,7 +90,7 @@ test('keeps the ñ in a Windows-1252 list of Spanish names', async () => {
   expect(positions.map(position => position.personName).sort()).toEqual(names.sort());
 });
 
-test('rejects only the Windows-1252 row that was appended to a UTF-8 file', async () => {
+test('rejects a UTF-8 file to which a Windows-1252 row was appended', async () => {
   await importExample('affiliates');
   const content = Buffer.concat([
     Buffer.from(`${OFFICERS_HEADER}\n214,Trustee,José Muñoz,2024-01-01\n`),
@@ -98,8 +98,30 @@ test('rejects only the Windows-1252 row that was appended to a UTF-8 file', asyn
   ]);
 
   await expect(importContent('officers', content)).rejects.toThrow(
-    /^Row 3, column person_name: A character could not be decoded.*\n1 error/,
+    'column person_name: A character could not be decoded',
   );
+});
+
+test.each(['macroman', 'cp850'])('rejects the accents of a file saved as %s', async encoding => {
+  await importExample('affiliates');
+  const content = iconv.encode(`${OFFICERS_HEADER}\n214,Trustee,René Roy,2024-01-01\n`, encoding);
+
+  await expect(importContent('officers', content)).rejects.toThrow(
+    'Row 2, column person_name: A character could not be decoded',
+  );
+});
+
+test('reads an accent that first occurs after the first megabyte', async () => {
+  await importExample('affiliates');
+  const emptyRows = `${' '.repeat(1000)}\n`.repeat(1000);
+
+  await importContent(
+    'officers',
+    `${OFFICERS_HEADER}\n${emptyRows}214,Trustee,Nguyễn Văn An,2024-01-01\n`,
+  );
+
+  const [position] = await testServer.db.select().from(officerPositions);
+  expect(position.personName).toBe('Nguyễn Văn An');
 });
 
 test('accepts a header without rows', async () => {

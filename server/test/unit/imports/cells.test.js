@@ -30,9 +30,19 @@ test.each(['#N/A', '#REF!', '#DIV/0!', '#NAME?', '########'])('rejects the error
   expect(() => parseCell(cell, optionalColumn)).toThrow('spreadsheet error code');
 });
 
-test('rejects a replacement character', () => {
-  expect(() => parseCell('Jos\uFFFD', requiredColumn)).toThrow('could not be decoded');
-});
+test.each(['Jos\uFFFD', 'JosÃ©', 'GarcÃ\u00ADa', 'Oâ€™Neil', 'Nguyá»…n', 'Pe¤a', 'JosŽ'])(
+  'rejects the garbled text %s',
+  cell => {
+    expect(() => parseCell(cell, requiredColumn)).toThrow('could not be decoded');
+  },
+);
+
+test.each(['JOÃO', 'Åsa', 'JOSÉ’S HALL', 'IRMÃ’S', 'Žižek', 'Šimić', 'Cœur', '¡Sí se puede!'])(
+  'accepts the accented text %s',
+  cell => {
+    expect(parseCell(cell, requiredColumn)).toBe(cell);
+  },
+);
 
 test.each(['900-12-3456', '900 12 3456', '900123456', 'SSN 900-12-3456'])(
   'rejects the full SSN %s',

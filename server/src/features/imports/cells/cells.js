@@ -1,6 +1,6 @@
 // Rules that apply to a cell of any column.
 import { FIELD_MESSAGES } from '../../../../contract/validation.js';
-import { normalizeText } from './text.js';
+import { isGarbled, normalizeText } from './text.js';
 
 /** The reason that a cell is invalid. It never quotes the cell, which could hold an SSN. */
 export class CellError extends Error {}
@@ -9,7 +9,6 @@ export class CellError extends Error {}
 const QUOTED_VALUE_PATTERN = /^(?:=| +)"([^"]*)" *$/;
 const PLACEHOLDER_PATTERN = /^(n\/?a|nan|none|null|\\N|[-–—]+)$/i;
 const SPREADSHEET_ERROR_PATTERN = /^#(#+|N\/A|[A-Z/0]+[!?])$/;
-const UNDECODED_CHARACTER_PATTERN = /[\u0080-\u009F\uFFFD]/;
 const FORMATTED_SSN_PATTERN = /(?<!\d)\d{3}[-–. ]\d{2}[-–. ]\d{4}(?!\d)/;
 const UNFORMATTED_SSN_PATTERN = /^\d{9}$/;
 
@@ -42,8 +41,10 @@ export function parseCell(cell, column, dateParsers) {
       'This is a spreadsheet error code or a formula with no result. Correct or recalculate it.',
     );
   }
-  if (UNDECODED_CHARACTER_PATTERN.test(text)) {
-    throw new CellError('A character could not be decoded. Retype it and save the file as UTF-8.');
+  if (isGarbled(cell)) {
+    throw new CellError(
+      'A character could not be decoded. Save the whole file as CSV UTF-8 or XLSX, or retype it.',
+    );
   }
   return column.parse(text, dateParsers);
 }

@@ -1,8 +1,23 @@
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { decodeText } from './encodings.js';
+import { CommandError } from '../../../cli/runCommand.js';
 
+// With more candidates, a list of Spanish names can pass for ISO-8859-2, which turns Peña into Peńa.
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const QUOTE_ERROR = 'A quoted value has no closing quote, or has a quote that is not doubled.';
+
+function decodeText(buffer) {
+  const { encoding } = chardet.detect(buffer, {
+    includeEncodings: ENCODINGS,
+    maxBytes: buffer.length,
+  });
+  if (!encoding) {
+    throw new CommandError('FILE is not CSV or XLSX: it holds binary data.');
+  }
+  return iconv.decode(buffer, encoding);
+}
 
 function createCsvTable(text, delimiter) {
   const config = { delimiter, newline: '\n' };
