@@ -41,9 +41,13 @@ function createSubmissionColumns() {
   };
 }
 
-function createSubmissionConstraints(tableName, table) {
+/** Each filter of the list has an index that ends in `listOrderColumns`, so no page is sorted. */
+function createSubmissionConstraints(tableName, table, listOrderColumns) {
   return [
-    index(`${tableName}_author_index`).on(table.authorId),
+    index(`${tableName}_affiliate_index`).on(table.affiliateId, ...listOrderColumns),
+    index(`${tableName}_author_index`).on(table.authorId, ...listOrderColumns),
+    index(`${tableName}_status_list_index`).on(table.status, ...listOrderColumns),
+    // Serves the review queue.
     index(`${tableName}_status_index`).on(table.status, table.submittedAt, table.id),
     check(
       `${tableName}_signature_check`,
@@ -62,7 +66,7 @@ export const pctReports = pgTable(
     totalCents: centsColumn(),
   },
   table => [
-    ...createSubmissionConstraints('pct_reports', table),
+    ...createSubmissionConstraints('pct_reports', table, [table.month, table.createdAt, table.id]),
     unique('pct_reports_affiliate_month_unique').on(table.affiliateId, table.month),
     index('pct_reports_month_index').on(table.month, table.createdAt, table.id),
     check('pct_reports_month_check', sql`extract(day from ${table.month}) = 1`),
@@ -104,8 +108,7 @@ export const officerUpdates = pgTable(
     reason: text().notNull(),
   },
   table => [
-    ...createSubmissionConstraints('officer_updates', table),
-    index('officer_updates_affiliate_index').on(table.affiliateId, table.createdAt, table.id),
+    ...createSubmissionConstraints('officer_updates', table, [table.createdAt, table.id]),
     index('officer_updates_created_index').on(table.createdAt, table.id),
     uniqueIndex('officer_updates_accepted_position_unique')
       .on(table.positionId)

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import {
   assertOutgoingPosition,
   assertPositionOpen,
@@ -6,6 +6,7 @@ import {
   hasIncomingOfficer,
   hasOutgoingOfficer,
 } from '../../../contract/officerUpdates.js';
+import { inValues } from '../../db/filters.js';
 import { officerPositions, officerUpdates } from '../../db/schema/index.js';
 import { acquireTransactionLock } from '../../db/transactions.js';
 import { markAffiliateUpdated } from '../affiliates/affiliateWrites.service.js';
@@ -44,7 +45,7 @@ async function attachPositions({ db }, updates) {
   const positions = await db
     .select()
     .from(officerPositions)
-    .where(inArray(officerPositions.id, positionIds));
+    .where(inValues(officerPositions.id, positionIds));
   return updates.map(update => ({
     ...update,
     position: positions.find(position => position.id === update.positionId) ?? null,

@@ -4,6 +4,7 @@ import { ApiError } from '../../../contract/errors.js';
 import { assertCurrentRates } from '../../../contract/pctRates.js';
 import { createPctReportInputSchema } from '../../../contract/pctReports.js';
 import { calculateLineTotalCents, calculateTotalCents } from '../../../contract/pctTotals.js';
+import { inValues } from '../../db/filters.js';
 import { pctLines, pctReports } from '../../db/schema/index.js';
 import { acquireTransactionLock } from '../../db/transactions.js';
 import { listPctRates } from '../pctRates/pctRates.service.js';
@@ -17,13 +18,8 @@ function selectReportId(db, { affiliateId, month }, otherCondition) {
     );
 }
 
-/** `reportIds` is an array or a subquery. */
-function listLines(db, reportIds) {
-  return db
-    .select()
-    .from(pctLines)
-    .where(inArray(pctLines.reportId, reportIds))
-    .orderBy(pctLines.category);
+function listLines(db, condition) {
+  return db.select().from(pctLines).where(condition).orderBy(pctLines.category);
 }
 
 async function assertMonthAvailable(db, { id, affiliateId }, month) {
@@ -57,11 +53,11 @@ async function upsertReport(context, sharedColumns, input) {
 
 async function attachLines({ db }, reports) {
   const reportIds = reports.map(report => report.id);
-  const lines = await listLines(db, reportIds);
-  return reports.map(report => ({
-    ...report,
-    lines: lines.filter(line => line.reportId === report.id),
-  }));
+  const linesByReportId = new Map(reportIds.map(reportId => [reportId, []]));
+  for (const line of await listLines(db, inValues(pctLines.reportId, reportIds))) {
+    linesByReportId.get(line.reportId).push(line);
+  }
+  return reports.map(report => ({ ...report, lines: linesByReportId.get(report.id) }));
 }
 
 async function loadPreviousLines({ db }, { affiliateId, month }) {
@@ -71,7 +67,7 @@ async function loadPreviousLines({ db }, { affiliateId, month }) {
     { affiliateId, month: getPreviousMonth(month) },
     ne(pctReports.status, 'draft'),
   );
-  const lines = await listLines(db, previousReportId);
+  const lines = await listLines(db, inArray(pctLines.reportId, previousReportId));
   return { previousLines: lines.length > 0 ? lines : null };
 }
 

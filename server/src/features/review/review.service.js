@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { ApiError } from '../../../contract/errors.js';
 import { assertTransition, canAccept, canReturn } from '../../../contract/submissions.js';
@@ -38,7 +38,7 @@ async function countSubmittedByKind(db) {
 async function findSubmissionsInOrder(context, kinds, ids) {
   const summaries = [];
   for (const kind of kinds) {
-    summaries.push(...(await findSubmissions(context, kind, inArray(kind.table.id, ids))));
+    summaries.push(...(await findSubmissions(context, kind, ids)));
   }
   return summaries.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }

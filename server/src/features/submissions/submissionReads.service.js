@@ -2,8 +2,8 @@
 // A row and its relations are separate queries, so each read needs a snapshot or the row's lock.
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { assertRecordVisible, resolveAffiliateScope } from '../../../contract/permissions.js';
-import { eqIfPresent } from '../../db/filters.js';
-import { fetchPage } from '../../db/paging.js';
+import { eqIfPresent, inSubquery, inValues } from '../../db/filters.js';
+import { buildPage, getPageRange } from '../../db/paging.js';
 import { affiliates, users } from '../../db/schema/index.js';
 import { runInSnapshot } from '../../db/transactions.js';
 import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
@@ -16,17 +16,17 @@ function selectSubmissions(db, { name, table }, otherColumns) {
       kind: sql`${name}::text`,
       ...summaryColumns,
       affiliate: affiliateSummaryColumns,
-      authorName: users.fullName,
+      // For a join, PostgreSQL would hash every user instead of looking up one page of authors.
+      authorName: sql`(select ${users.fullName} from ${users} where ${users.id} = ${table.authorId})`,
       ...otherColumns,
     })
     .from(table)
-    .innerJoin(affiliates, eq(affiliates.id, table.affiliateId))
-    .innerJoin(users, eq(users.id, table.authorId));
+    .innerJoin(affiliates, eq(affiliates.id, table.affiliateId));
 }
 
-/** Returns the summaries that match `condition`. The caller provides the scope and the snapshot. */
-export async function findSubmissions(context, kind, condition) {
-  const rows = await selectSubmissions(context.db, kind).where(condition);
+/** Returns the summaries of `ids`, unordered. The caller provides the scope and the snapshot. */
+export async function findSubmissions(context, kind, ids) {
+  const rows = await selectSubmissions(context.db, kind).where(inValues(kind.table.id, ids));
   return kind.attachRelations(context, rows);
 }
 
@@ -37,11 +37,20 @@ export function listSubmissions(context, kind, { page, affiliateId, ...filters }
     eqIfPresent(table.affiliateId, resolveAffiliateScope(context.actor, affiliateId)),
     ...Object.entries(filters).map(([column, value]) => eqIfPresent(table[column], value)),
   );
+  const { limit, offset } = getPageRange(page);
+  // An index alone yields the page's ids, so the rows of the earlier pages are never read.
+  const pageIds = context.db
+    .select({ id: table.id })
+    .from(table)
+    .where(condition)
+    .orderBy(...listOrder)
+    .limit(limit)
+    .offset(offset);
   return runInSnapshot(context, async snapshot => {
-    const query = selectSubmissions(snapshot.db, kind)
-      .where(condition)
+    const rows = await selectSubmissions(snapshot.db, kind)
+      .where(inSubquery(table.id, pageIds))
       .orderBy(...listOrder);
-    const result = await fetchPage(query, page);
+    const result = buildPage(rows, page);
     return { ...result, items: await kind.attachRelations(snapshot, result.items) };
   });
 }
