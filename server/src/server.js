@@ -1,17 +1,17 @@
 // Starts and stops one server process: the database pool, the job workers and the HTTP listener.
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { CommandError } from './cli/runCommand.js';
 import { openDatabase, runWithAdvisoryLock } from './db/database.js';
 import { assertDatabaseMigrated } from './db/migrations.js';
+import { createHttpServer } from './http/httpServer.js';
 import { startJobQueue, startWorkers } from './jobs/jobQueue.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
 async function startHttpServer(app, { host, port }) {
-  const httpServer = createServer(app).listen(port, host);
+  const httpServer = createHttpServer(app).listen(port, host);
   await once(httpServer, 'listening').catch(error => {
     throw new CommandError(`Cannot listen on HOST=${host}, PORT=${port}: ${error.code}`);
   });

@@ -7,6 +7,7 @@ import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
 import { openDatabase } from '../../src/db/database.js';
 import * as schema from '../../src/db/schema/index.js';
+import { createHttpServer } from '../../src/http/httpServer.js';
 import { startJobQueue } from '../../src/jobs/jobQueue.js';
 import { createLogger } from '../../src/logger.js';
 import { TEST_START_TIME, testServer } from './testServer.js';
@@ -23,7 +24,7 @@ beforeAll(async () => {
   testServer.logger = createLogger({ write: line => testServer.logLines.push(line) });
   testServer.db = openDatabase(testServer.config.databaseUrl, testServer.logger);
   testServer.jobQueue = await startJobQueue(testServer);
-  testServer.httpServer = createApp(testServer).listen(0, '127.0.0.1');
+  testServer.httpServer = createHttpServer(createApp(testServer)).listen(0, '127.0.0.1');
   await once(testServer.httpServer, 'listening');
 });
 

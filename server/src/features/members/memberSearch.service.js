@@ -1,10 +1,9 @@
-// This is the most frequent query, and a `sql` template costs less CPU time than the query builder.
+// This is the most frequent request, and `sql` templates cost less CPU time than the query builder.
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { resolveAffiliateScope } from '../../../contract/permissions.js';
-import { eqIfPresent } from '../../db/filters.js';
+import { eqIfPresent, inSubquery } from '../../db/filters.js';
 import { buildPage, getPageRange } from '../../db/paging.js';
 import { members } from '../../db/schema/index.js';
-import { listMemberSummaries } from './members.service.js';
 import { parseNameQuery } from './nameQuery.js';
 
 const SSN_LAST4_PATTERN = /^\d{4}$/;
@@ -55,16 +54,17 @@ function selectMatchingSortKeys(filterCondition, q, rowCount) {
 }
 
 /** Returns one page of the members in the actor's scope, ordered by last name, first name and id. */
-export async function searchMembers(context, { q, page, ...filters }) {
+export async function searchMembers({ db, actor }, { q, page, ...filters }) {
   const { limit, offset } = getPageRange(page);
-  const filterCondition = buildFilterCondition(context.actor, filters);
+  const filterCondition = buildFilterCondition(actor, filters);
   // A search without `q` always has a filter; see isMemberSearchComplete.
   const matches = q
     ? sql`(${selectMatchingSortKeys(filterCondition, q, offset + limit)}) as matches`
     : sql`members where ${filterCondition}`;
-  const rows = await listMemberSummaries(
-    context,
-    sql`select id from ${matches} order by ${SORT_KEYS} limit ${limit} offset ${offset}`,
-  );
+  const pageIds = sql`select id from ${matches} order by ${SORT_KEYS} limit ${limit} offset ${offset}`;
+  const { rows } = await db.execute(sql`
+    select id, member_number as "memberNumber", first_name as "firstName", last_name as "lastName",
+      status, paid_through as "paidThrough", affiliate_id as "affiliateId"
+    from members where ${inSubquery(members.id, pageIds)} order by ${SORT_KEYS}`);
   return buildPage(rows, page);
 }

@@ -1,27 +1,7 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { assertRecordVisible } from '../../../contract/permissions.js';
 import { affiliates, duesPayments, members } from '../../db/schema/index.js';
 import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
-
-// Columns are selected by name, so that ssnLast4 and the search keys never leave the database.
-const memberSummaryColumns = {
-  id: members.id,
-  memberNumber: members.memberNumber,
-  firstName: members.firstName,
-  lastName: members.lastName,
-  status: members.status,
-  paidThrough: members.paidThrough,
-  affiliateId: members.affiliateId,
-};
-
-/** Returns the members whose ids `idQuery` selects, ordered by name. */
-export function listMemberSummaries({ db }, idQuery) {
-  return db
-    .select(memberSummaryColumns)
-    .from(members)
-    .where(sql`${members.id} = any(array(${idQuery}))`)
-    .orderBy(members.lastNameKey, members.firstNameKey, members.id);
-}
 
 function listDuesPayments({ db }, memberId) {
   return db
@@ -32,9 +12,16 @@ function listDuesPayments({ db }, memberId) {
 }
 
 export async function getMember(context, memberId) {
+  // Columns are selected by name, so that ssnLast4 and the search keys never leave the database.
   const [member] = await context.db
     .select({
-      ...memberSummaryColumns,
+      id: members.id,
+      memberNumber: members.memberNumber,
+      firstName: members.firstName,
+      lastName: members.lastName,
+      status: members.status,
+      paidThrough: members.paidThrough,
+      affiliateId: members.affiliateId,
       classification: members.classification,
       pctCategory: members.pctCategory,
       initiationDate: members.initiationDate,
