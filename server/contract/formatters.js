@@ -6,12 +6,18 @@ const NO_BREAK_SPACE = '\u00A0';
 
 const formattersByCacheKey = new Map();
 
+/** Keeps "17 h 03" on one line, and writes a month's first day as "1er", which Intl does not. */
+function applyFrenchTypography(text) {
+  return text.replace(' h ', `${NO_BREAK_SPACE}h${NO_BREAK_SPACE}`).replace(/^1 /, '1er ');
+}
+
 /** Returns a function that formats a Date. Intl objects are slow to build, so it builds lazily. */
 function createDateFormatter(locale, options) {
   let dateTimeFormat;
   return date => {
     dateTimeFormat ??= new Intl.DateTimeFormat(locale, options);
-    return dateTimeFormat.format(date);
+    const text = dateTimeFormat.format(date);
+    return locale === LOCALE_BY_LANGUAGE.fr ? applyFrenchTypography(text) : text;
   };
 }
 

@@ -20,6 +20,8 @@ test.each([
   ['formatDifference', -1200, 'en', '−1,200'],
   ['formatDate', '2028-02-29', 'es', '29 de febrero de 2028'],
   ['formatDate', '2028-02-29', 'fr', '29 février 2028'],
+  ['formatDate', '2027-06-01', 'fr', '1er juin 2027'],
+  ['formatDate', '2027-06-11', 'fr', '11 juin 2027'],
   ['formatShortDate', '2027-01-05', 'en', 'Jan 5, 2027'],
   ['formatMonthDay', '2027-01-20', 'en', 'January 20'],
   ['formatMonth', '2026-12-01', 'en', 'December 2026'],
@@ -37,6 +39,14 @@ test.each([
   expect(getFormatters('en', timeZone).formatTimestamp('2027-01-01T02:30:00Z')).toMatch(
     expectedPattern,
   );
+});
+
+test('a French time cannot break across lines', () => {
+  expect(getFormatters('fr', 'UTC').formatTime('2027-01-06T17:03:00Z')).toBe('17\u00A0h\u00A003');
+});
+
+test('the hour 1 of a French time is not an ordinal', () => {
+  expect(getFormatters('fr', 'UTC').formatTime('2027-01-06T01:03:00Z')).toMatch(/^0?1\sh\s03$/);
 });
 
 test('capitalizeFirstLetter leaves the other words unchanged', () => {
