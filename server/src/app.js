@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -6,6 +7,12 @@ import { handleError, handleUnknownRoute } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createRouter } from './http/router.js';
 import { routes } from './routes.js';
+
+// A page of reports compresses in half the time of the default levels, and is up to a tenth larger.
+const COMPRESSION_OPTIONS = {
+  level: 3,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+};
 
 // Responses hold member data, signatures and tokens, which no HTTP cache may keep.
 function disableCaching(req, res, next) {
@@ -21,7 +28,7 @@ export function createApp({ db, jobQueue, config, logger }) {
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(disableCaching);
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(express.json({ limit: MAX_BODY_BYTES }));
   app.use(createRouter(routes, { db, jobQueue, config, logger }));
   app.use(handleUnknownRoute);

@@ -9,12 +9,21 @@ import { runInSnapshot } from '../../db/transactions.js';
 import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
 import { listAuditEvents } from '../audit/audit.service.js';
 
+/** PostgreSQL formats a page's timestamps much faster than Node parses and serializes Dates. */
+function selectIsoTimestamp(column) {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 function selectSubmissions(db, { name, table }, otherColumns) {
   const { signatureSvg, ...summaryColumns } = getTableColumns(table);
   return db
     .select({
       kind: sql`${name}::text`,
       ...summaryColumns,
+      signedAt: selectIsoTimestamp(table.signedAt),
+      submittedAt: selectIsoTimestamp(table.submittedAt),
+      createdAt: selectIsoTimestamp(table.createdAt),
+      updatedAt: selectIsoTimestamp(table.updatedAt),
       affiliate: affiliateSummaryColumns,
       // For a join, PostgreSQL would hash every user instead of looking up one page of authors.
       authorName: sql`(select ${users.fullName} from ${users} where ${users.id} = ${table.authorId})`,

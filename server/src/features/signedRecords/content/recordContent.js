@@ -25,7 +25,9 @@ const BUILD_CONTENT_BY_KIND = {
 function createZonedTimestampFormatter({ locale, formatTimestamp }, timeZone) {
   const zoneFormat = new Intl.DateTimeFormat(locale, { timeZone, timeZoneName: 'short' });
   return timestamp => {
-    const zonePart = zoneFormat.formatToParts(timestamp).find(part => part.type === 'timeZoneName');
+    const zonePart = zoneFormat
+      .formatToParts(new Date(timestamp))
+      .find(part => part.type === 'timeZoneName');
     return `${formatTimestamp(timestamp)} ${zonePart.value}`;
   };
 }
