@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '../../contract/limits.js';
+import { inSubquery } from './filters.js';
 
 /** The range includes one extra row, which tells whether more exist. */
 export function getPageRange(page) {
@@ -14,4 +15,20 @@ export function buildPage(rows, page) {
 export async function fetchPage(query, page) {
   const { limit, offset } = getPageRange(page);
   return buildPage(await query.limit(limit).offset(offset), page);
+}
+
+/**
+ * Runs `query` for one page of the rows of `table` that match `condition`, sorted by `order`. A
+ * subquery finds the page's ids in an index, so no other row is read or joined.
+ */
+export async function fetchTablePage(db, query, { table, condition, order, page }) {
+  const { limit, offset } = getPageRange(page);
+  const pageIds = db
+    .select({ id: table.id })
+    .from(table)
+    .where(condition)
+    .orderBy(...order)
+    .limit(limit)
+    .offset(offset);
+  return buildPage(await query.where(inSubquery(table.id, pageIds)).orderBy(...order), page);
 }

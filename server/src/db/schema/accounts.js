@@ -25,7 +25,12 @@ export const users = pgTable(
   },
   table => [
     index('users_affiliate_index').on(table.affiliateId),
-    index('users_name_index').on(sql`${table.fullName} collate "und-x-icu"`, table.id),
+    // The sort order, then the searched text, so a search skips rows without reading the table.
+    index('users_name_index').on(
+      sql`${table.fullName} collate "und-x-icu"`,
+      table.id,
+      table.searchText,
+    ),
     check('users_email_check', sql`${table.email} = lower(${table.email})`),
     check('users_affiliate_check', sql`(${table.role} = 'admin') = (${table.affiliateId} is null)`),
   ],

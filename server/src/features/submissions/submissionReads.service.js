@@ -2,8 +2,8 @@
 // A row and its relations are separate queries, so each read needs a snapshot or the row's lock.
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { assertRecordVisible, resolveAffiliateScope } from '../../../contract/permissions.js';
-import { eqIfPresent, inSubquery, inValues } from '../../db/filters.js';
-import { buildPage, getPageRange } from '../../db/paging.js';
+import { eqIfPresent, inValues } from '../../db/filters.js';
+import { fetchTablePage } from '../../db/paging.js';
 import { affiliates, users } from '../../db/schema/index.js';
 import { runInSnapshot } from '../../db/transactions.js';
 import { affiliateSummaryColumns } from '../affiliates/affiliates.service.js';
@@ -46,20 +46,10 @@ export function listSubmissions(context, kind, { page, affiliateId, ...filters }
     eqIfPresent(table.affiliateId, resolveAffiliateScope(context.actor, affiliateId)),
     ...Object.entries(filters).map(([column, value]) => eqIfPresent(table[column], value)),
   );
-  const { limit, offset } = getPageRange(page);
-  // An index alone yields the page's ids, so the rows of the earlier pages are never read.
-  const pageIds = context.db
-    .select({ id: table.id })
-    .from(table)
-    .where(condition)
-    .orderBy(...listOrder)
-    .limit(limit)
-    .offset(offset);
   return runInSnapshot(context, async snapshot => {
-    const rows = await selectSubmissions(snapshot.db, kind)
-      .where(inSubquery(table.id, pageIds))
-      .orderBy(...listOrder);
-    const result = buildPage(rows, page);
+    const { db } = snapshot;
+    const pageOptions = { table, condition, order: listOrder, page };
+    const result = await fetchTablePage(db, selectSubmissions(db, kind), pageOptions);
     return { ...result, items: await kind.attachRelations(snapshot, result.items) };
   });
 }

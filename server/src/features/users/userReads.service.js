@@ -1,7 +1,7 @@
 import { and, sql } from 'drizzle-orm';
 import { assertRecordVisible, resolveAffiliateScope } from '../../../contract/permissions.js';
 import { eqIfPresent } from '../../db/filters.js';
-import { fetchPage } from '../../db/paging.js';
+import { fetchTablePage } from '../../db/paging.js';
 import { users } from '../../db/schema/index.js';
 import { getProfile, selectProfiles } from './profiles.service.js';
 
@@ -14,15 +14,12 @@ function matchNameOrEmail(text) {
 }
 
 export function listUsers({ db, actor }, { q, affiliateId, page }) {
-  const query = selectProfiles(db)
-    .where(
-      and(
-        eqIfPresent(users.affiliateId, resolveAffiliateScope(actor, affiliateId)),
-        q ? matchNameOrEmail(q) : undefined,
-      ),
-    )
-    .orderBy(nameOrder, users.id);
-  return fetchPage(query, page);
+  const condition = and(
+    eqIfPresent(users.affiliateId, resolveAffiliateScope(actor, affiliateId)),
+    q ? matchNameOrEmail(q) : undefined,
+  );
+  const pageOptions = { table: users, condition, order: [nameOrder, users.id], page };
+  return fetchTablePage(db, selectProfiles(db), pageOptions);
 }
 
 export async function getUser(context, userId) {
