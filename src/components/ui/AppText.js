@@ -1,6 +1,7 @@
-// Text in one of the typography variants. `color` is the name of a color token.
+// Text in one of the typography variants. `color` is the name of a color token, and `align` is
+// `center` or `right`.
 import { StyleSheet, Text } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { createStyleHook } from '../../theme/createStyleHook';
 import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE, typography } from '../../theme/tokens';
 
 const DEFAULT_COLOR_BY_VARIANT = {
@@ -20,7 +21,7 @@ export const AppText = ({
   style,
   ...textProps
 }) => {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={
@@ -28,7 +29,8 @@ export const AppText = ({
       }
       style={[
         styles[variant],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        alignmentStyles[align],
         isTabular && styles.tabular,
         style,
       ]}
@@ -41,3 +43,12 @@ const styles = StyleSheet.create({
   ...typography,
   tabular: { fontVariant: ['tabular-nums'] },
 });
+
+const alignmentStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createStyleHook(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
