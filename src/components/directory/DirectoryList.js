@@ -10,6 +10,10 @@ import { AffiliateRow } from './AffiliateRow';
 // Rows have at least two lines, so this many fill the tallest phone.
 const INITIAL_ROW_COUNT = 12;
 
+function getAffiliateId(match) {
+  return match.affiliate.id;
+}
+
 export const DirectoryList = ({ query, searchText, type, selectedId, onSelect }) => {
   const { t } = useTranslation('directory');
   const refreshDirectory = useRefresh(query);
@@ -38,10 +42,13 @@ export const DirectoryList = ({ query, searchText, type, selectedId, onSelect })
     );
   }
 
+  // A new key mounts a new list, which starts at the top and renders only its first screen of rows.
+  // A keystroke that leaves those rows unchanged keeps the list.
+  const listKey = [type, ...matches.slice(0, INITIAL_ROW_COUNT).map(getAffiliateId)].join();
+
   return (
     <GroupedList
-      // Each search starts at the top, and renders only the first screen of rows.
-      key={`${type}/${searchText}`}
+      key={listKey}
       initialNumToRender={INITIAL_ROW_COUNT}
       header={
         error &&
@@ -50,7 +57,7 @@ export const DirectoryList = ({ query, searchText, type, selectedId, onSelect })
         )
       }
       items={matches}
-      keyExtractor={match => match.affiliate.id}
+      keyExtractor={getAffiliateId}
       renderItem={match => (
         <AffiliateRow
           {...match}

@@ -32,6 +32,10 @@ function listAffiliateLabels() {
   return screen.queryAllByText(/^(Local|Council) \d+$/).map(text => text.props.children);
 }
 
+function getListInstance() {
+  return screen.UNSAFE_getByType(FlatList).instance;
+}
+
 function pullToRefresh() {
   return act(async () => screen.UNSAFE_getByType(FlatList).props.refreshControl.props.onRefresh());
 }
@@ -95,6 +99,26 @@ describe('list', () => {
 
     expect(listAffiliateLabels()).toContain('Local 1000');
     expect(listAffiliateLabels().length).toBeLessThan(50);
+  });
+
+  test('stays mounted when a keystroke finds the same affiliates', async () => {
+    await openDirectory();
+    await typeText(SEARCH_LABEL, 'loca');
+    const listInstance = getListInstance();
+
+    await typeText(SEARCH_LABEL, 'local');
+
+    expect(getListInstance() === listInstance).toBe(true);
+  });
+
+  test('is replaced, and so starts at the top, when a keystroke finds other affiliates', async () => {
+    await openDirectory();
+    await typeText(SEARCH_LABEL, 'local ');
+    const listInstance = getListInstance();
+
+    await typeText(SEARCH_LABEL, 'local 8');
+
+    expect(getListInstance() === listInstance).toBe(false);
   });
 
   test('shows a change after a pull to refresh', async () => {
