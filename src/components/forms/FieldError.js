@@ -2,13 +2,13 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../ui';
 
-export const FieldError = ({ message }) => {
+export const FieldError = ({ message, style }) => {
   useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
-    <AppText variant="secondary" color="error" role="alert">
+    <AppText variant="secondary" color="error" role="alert" style={style}>
       {message}
     </AppText>
   );

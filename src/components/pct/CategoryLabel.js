@@ -22,6 +22,6 @@ export const CategoryLabel = memo(({ category, rateCents }) => {
 });
 
 const styles = StyleSheet.create({
-  // The figures beside it then grow only once they have wrapped to their own line.
+  // The line total then grows only after it has wrapped to another line.
   container: { flexGrow: 1000 },
 });

@@ -1,6 +1,6 @@
-// One category of the PCT form: its rate, its count input and its line total.
+// One category of the PCT form: its rate, its count input and its line total. It is a single
+// wrapping view, because each view around the input is rendered and laid out on every keystroke.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { buildPctLine, findLineTotalCents } from '../../services/pctReportForm';
 import { spacing } from '../../theme/tokens';
@@ -11,8 +11,7 @@ import { CategoryLabel } from './CategoryLabel';
 // At the default text size, the row fits on one line of a 360 dp phone.
 const COUNT_TEXT_WIDTH = 54;
 
-export const MemberCountRow = ({ category, nextCategory, month, rates }) => {
-  const { t } = useTranslation('pct');
+export const MemberCountRow = ({ category, nextCategory, inputLabel, month, rates }) => {
   const { formatMoney } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const field = useFormField(`memberCounts.${category}`);
@@ -20,42 +19,36 @@ export const MemberCountRow = ({ category, nextCategory, month, rates }) => {
   const lineTotalCents = findLineTotalCents(line);
 
   return (
-    <View ref={field.containerRef} collapsable={false} style={styles.container}>
-      <View style={styles.row}>
-        <CategoryLabel category={category} rateCents={line.rateCents} />
-        <View style={styles.figures}>
-          <TextControl
-            field={field}
-            type="integer"
-            label={t(`countLabel.${category}`)}
-            placeholder="0"
-            selectTextOnFocus
-            nextFieldName={nextCategory && `memberCounts.${nextCategory}`}
-            style={{ width: COUNT_TEXT_WIDTH * fontScale + 2 * spacing.md }}
-            inputStyle={styles.countInput}
-          />
-          <AppText variant="bodyMedium" align="right" isTabular style={styles.total}>
-            {lineTotalCents === null ? '—' : formatMoney(lineTotalCents)}
-          </AppText>
-        </View>
-      </View>
-      <FieldError message={field.errorMessage} />
+    <View ref={field.containerRef} collapsable={false} style={styles.row}>
+      <CategoryLabel category={category} rateCents={line.rateCents} />
+      <TextControl
+        field={field}
+        type="integer"
+        label={inputLabel}
+        placeholder="0"
+        selectTextOnFocus
+        nextFieldName={nextCategory && `memberCounts.${nextCategory}`}
+        style={{ width: COUNT_TEXT_WIDTH * fontScale + 2 * spacing.md }}
+        inputStyle={styles.countInput}
+      />
+      <AppText variant="bodyMedium" align="right" isTabular style={styles.total}>
+        {lineTotalCents === null ? '—' : formatMoney(lineTotalCents)}
+      </AppText>
+      <FieldError message={field.errorMessage} style={styles.error} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 7 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  figures: {
-    flexGrow: 1,
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    maxWidth: '100%',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 7,
   },
   countInput: { textAlign: 'right' },
-  total: { minWidth: 92 },
+  total: { flexGrow: 1, minWidth: 96, paddingLeft: spacing.xs },
+  error: { width: '100%' },
 });

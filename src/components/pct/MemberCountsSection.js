@@ -35,6 +35,7 @@ export const MemberCountsSection = ({ rates }) => {
             key={category}
             category={category}
             nextCategory={PCT_CATEGORIES[index + 1]}
+            inputLabel={t(`countLabel.${category}`)}
             month={month}
             rates={rates}
           />

@@ -1,5 +1,5 @@
-// The total in the PCT form's footer. It is the only part that renders on every change.
-import { View } from 'react-native';
+// The total in the PCT form's footer. Only it and the edited field render on a keystroke.
+import { StyleSheet, View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { findPctTotals } from '../../services/pctReportForm';
@@ -13,7 +13,7 @@ export const RunningTotal = ({ rules }) => {
   const hasRoomForCount = !useIsStackedLayout();
   const totals = findPctTotals(rules.buildContent(useWatch()));
   return (
-    <View accessible>
+    <View accessible style={styles.container}>
       <AppText variant="caption">
         {joinTexts(
           t('total'),
@@ -26,3 +26,8 @@ export const RunningTotal = ({ rules }) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // Wider than a typical total, so that the button beside it is not resized on each keystroke.
+  container: { minWidth: 150 },
+});

@@ -1,5 +1,5 @@
 // The base of every text input: the theme's font and colors, and typing counts as activity.
-import { useContext } from 'react';
+import { useContext, useMemo } from 'react';
 import { TextInput } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
@@ -12,6 +12,9 @@ export const AppTextInput = ({ onChangeText, style, ...inputProps }) => {
   const { t } = useTranslation('ui');
   const { colors } = useTheme();
   const recordActivity = useContext(UserActivityContext);
+  const hasNextKey = inputProps.returnKeyType === 'next';
+  // Memoized because an input renders on every keystroke.
+  const returnKeyLabel = useMemo(() => t(hasNextKey ? 'next' : 'done'), [hasNextKey, t]);
 
   const handleChangeText = text => {
     onChangeText(text);
@@ -26,7 +29,7 @@ export const AppTextInput = ({ onChangeText, style, ...inputProps }) => {
       cursorColor={colors.link}
       disableFullscreenUI
       // iOS number pads have no return key. This labels the button that is added above them.
-      inputAccessoryViewButtonLabel={t(inputProps.returnKeyType === 'next' ? 'next' : 'done')}
+      inputAccessoryViewButtonLabel={returnKeyLabel}
       style={[styles.input, style]}
       {...inputProps}
     />

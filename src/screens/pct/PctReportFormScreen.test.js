@@ -1,3 +1,4 @@
+import { ScrollView } from 'react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildLines } from '../../../server/test/support/requestBodies';
 import {
@@ -27,6 +28,17 @@ function addAprilReport() {
     month: '2026-04-01',
     lines: buildLines({ full: 120, retiree: 10 }),
   });
+}
+
+/** Returns the types of the native views in `root` that render during `runAction`. */
+async function listRenderedViewTypes(root, runAction) {
+  const listViews = () => root.findAll(element => typeof element.type === 'string');
+  // React gives a view a new props object whenever it renders.
+  const previousProps = new Set(listViews().map(view => view.props));
+  await runAction();
+  return listViews()
+    .filter(view => !previousProps.has(view.props))
+    .map(view => view.type);
 }
 
 describe('sending', () => {
@@ -135,10 +147,46 @@ describe('editing', () => {
     expect(screen.getByLabelText('Full members')).toHaveDisplayValue('120');
   });
 
+  test('returns from Review to the form when a rate is deleted', async () => {
+    await pressButton('Review');
+    mockServer.store.rates = mockServer.store.rates.filter(rate => rate.category !== 'full');
+
+    setConnected(false);
+    setConnected(true);
+
+    expect(await screen.findByText('No rate set')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'PCT report' })).toBeOnTheScreen();
+  });
+
   test('keeps the input when the window changes size', () => {
     resizeWindow(TABLET_SIZE);
 
     expect(screen.getByLabelText('Full members')).toHaveDisplayValue('120');
+  });
+});
+
+describe('a keystroke in a count', () => {
+  const typeNextDigit = () => typeText('Full members', '1204');
+
+  beforeEach(async () => {
+    await launchApp('officer');
+    await fillNewReport();
+  });
+
+  test('renders only its row, input box, input and line total among the fields', async () => {
+    const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+
+    const viewTypes = await listRenderedViewTypes(scrollView, typeNextDigit);
+
+    expect(viewTypes).toEqual(['View', 'View', 'TextInput', 'Text']);
+  });
+
+  test('does not render the button beside the total', async () => {
+    const button = screen.getByRole('button', { name: 'Review' });
+
+    const viewTypes = await listRenderedViewTypes(button, typeNextDigit);
+
+    expect(viewTypes).toEqual([]);
   });
 });
 
