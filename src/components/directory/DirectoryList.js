@@ -10,8 +10,9 @@ import { AffiliateRow } from './AffiliateRow';
 // Rows have at least two lines, so this many fill the tallest phone.
 const INITIAL_ROW_COUNT = 12;
 
-function getAffiliateId(match) {
-  return match.affiliate.id;
+/** Returns a key that is equal for two searches only if they show the same rows. */
+function buildListKey(matches) {
+  return matches.map(({ affiliate, officer }) => (officer ?? affiliate).id).join();
 }
 
 export const DirectoryList = ({ query, searchText, type, selectedId, onSelect }) => {
@@ -42,13 +43,10 @@ export const DirectoryList = ({ query, searchText, type, selectedId, onSelect })
     );
   }
 
-  // A new key mounts a new list, which starts at the top and renders only its first screen of rows.
-  // A keystroke that leaves those rows unchanged keeps the list.
-  const listKey = [type, ...matches.slice(0, INITIAL_ROW_COUNT).map(getAffiliateId)].join();
-
   return (
     <GroupedList
-      key={listKey}
+      // Each new result starts at the top, and renders only the first screen of rows.
+      key={buildListKey(matches)}
       initialNumToRender={INITIAL_ROW_COUNT}
       header={
         error &&
@@ -57,7 +55,7 @@ export const DirectoryList = ({ query, searchText, type, selectedId, onSelect })
         )
       }
       items={matches}
-      keyExtractor={getAffiliateId}
+      keyExtractor={match => match.affiliate.id}
       renderItem={match => (
         <AffiliateRow
           {...match}

@@ -101,7 +101,7 @@ describe('list', () => {
     expect(listAffiliateLabels().length).toBeLessThan(50);
   });
 
-  test('stays mounted when a keystroke finds the same affiliates', async () => {
+  test('stays mounted when a keystroke finds the same rows', async () => {
     await openDirectory();
     await typeText(SEARCH_LABEL, 'loca');
     const listInstance = getListInstance();
@@ -111,12 +111,15 @@ describe('list', () => {
     expect(getListInstance() === listInstance).toBe(true);
   });
 
-  test('is replaced, and so starts at the top, when a keystroke finds other affiliates', async () => {
+  test.each([
+    ['other affiliates', 'local', 'local 8'],
+    ['the same affiliate through an officer', 'local 88', 'local 88 novak'],
+  ])('is replaced when a search finds %s', async (description, firstText, secondText) => {
     await openDirectory();
-    await typeText(SEARCH_LABEL, 'local ');
+    await typeText(SEARCH_LABEL, firstText);
     const listInstance = getListInstance();
 
-    await typeText(SEARCH_LABEL, 'local 8');
+    await typeText(SEARCH_LABEL, secondText);
 
     expect(getListInstance() === listInstance).toBe(false);
   });
