@@ -11,7 +11,7 @@ export const PctFigures = ({ report, previousLines }) => {
   const { formatDifference, formatInteger, formatMoney, formatMonthName } = useFormatters();
   const isTable = useIsWideDetailPane();
   const { lines, adjustmentCents, adjustmentNote } = report;
-  const month = formatMonthName(getPreviousMonth(report.month));
+  const previousMonthName = formatMonthName(getPreviousMonth(report.month));
   const changes = previousLines ? compareLines(lines, previousLines) : [];
   const largeChanges = changes.filter(change => change.isLargeChange);
   const getCategoryLabel = category => t(`common:categories.${category}`);
@@ -48,7 +48,7 @@ export const PctFigures = ({ report, previousLines }) => {
               <AppText variant="caption" color={changeColor}>
                 {change.difference === 0
                   ? t('noChange')
-                  : t('differenceFrom', { difference: differenceText, month })}
+                  : t('differenceFrom', { difference: differenceText, month: previousMonthName })}
               </AppText>
             )}
           </>
@@ -62,7 +62,7 @@ export const PctFigures = ({ report, previousLines }) => {
       {largeChanges.length > 0 && (
         <InlineAlert
           tone="warning"
-          title={t('largeChange.title', { month })}
+          title={t('largeChange.title', { month: previousMonthName })}
           message={largeChanges
             .map(({ category, previousCount, memberCount }) =>
               t('largeChange.line', {
@@ -80,7 +80,7 @@ export const PctFigures = ({ report, previousLines }) => {
             isHeader
             label={t('category')}
             countText={t('members')}
-            differenceText={previousLines && t('versusMonth', { month })}
+            differenceText={previousLines && t('versusMonth', { month: previousMonthName })}
             rateText={t('rate')}
             amountText={t('amount')}
           />
