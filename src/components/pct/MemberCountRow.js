@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 7,
   },
-  countInput: { textAlign: 'right' },
+  // With a size that does not depend on its text, the input is not measured on each keystroke.
+  countInput: { position: 'absolute', width: '100%', height: '100%', textAlign: 'right' },
   total: { flexGrow: 1, minWidth: 96, paddingLeft: spacing.xs },
   error: { width: '100%' },
 });
