@@ -11,7 +11,7 @@ import { getCurrentDate } from '../../utils/calendarDate';
 import { showToast } from '../../utils/showToast';
 import { AffiliateField } from '../affiliates/AffiliateField';
 import { DiscardChangesGuard, SelectField, TextField } from '../forms';
-import { Button, ScrollContent, StickyFooter } from '../ui';
+import { AsyncActionFooter, ScrollContent } from '../ui';
 import { FirstPctMonthField } from './FirstPctMonthField';
 
 export const AffiliateForm = ({ affiliate, onSaved }) => {
@@ -64,13 +64,7 @@ export const AffiliateForm = ({ affiliate, onSaved }) => {
         <TextField name="email" type="email" label={t('form.email')} />
         <FirstPctMonthField />
       </ScrollContent>
-      <StickyFooter errorMessage={submitAction.errorMessage}>
-        <Button
-          label={t('common:save')}
-          isLoading={submitAction.isPending}
-          onPress={submitAction.run}
-        />
-      </StickyFooter>
+      <AsyncActionFooter label={t('common:save')} action={submitAction} />
       <DiscardChangesGuard form={form} />
     </FormProvider>
   );

@@ -278,6 +278,13 @@ describe('with a report for April', () => {
     await pressButton('Review');
 
     expect(screen.getByText('Full: from 120 to 1,200')).toBeOnTheScreen();
+  });
+
+  test('does not block Submit for a large change', async () => {
+    await typeText('Full members', '1200');
+
+    await pressButton('Review');
+
     await waitFor(() => expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled());
   });
 
