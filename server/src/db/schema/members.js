@@ -25,7 +25,7 @@ export const members = pgTable(
     paidThrough: date().notNull(),
     phone: text(),
     email: text(),
-    // The migration create_search_functions defines these functions.
+    // The migrations create_search_functions and speed_up_member_search define these functions.
     memberNumberKey: searchKeyColumn().generatedAlwaysAs(sql`build_search_key(member_number)`),
     firstNameKey: searchKeyColumn().generatedAlwaysAs(sql`build_search_key(first_name)`),
     lastNameKey: searchKeyColumn().generatedAlwaysAs(sql`build_search_key(last_name)`),
@@ -47,6 +47,23 @@ export const members = pgTable(
     return [
       index('members_name_index').on(...nameColumns),
       index('members_affiliate_name_index').on(table.affiliateId, ...nameColumns),
+      // These two serve a local's searches by first name and by status, without reading the table.
+      index('members_affiliate_first_name_index').on(
+        table.affiliateId,
+        table.firstNameKey,
+        table.lastNameKey,
+        table.id,
+        table.status,
+        table.paidThrough,
+      ),
+      index('members_affiliate_status_name_index').on(
+        table.affiliateId,
+        table.status,
+        table.lastNameKey,
+        table.firstNameKey,
+        table.id,
+        table.paidThrough,
+      ),
       index('members_first_name_index').on(table.firstNameKey, table.affiliateId),
       index('members_final_word_index')
         .on(table.finalWordKey, table.affiliateId)
