@@ -9,11 +9,3 @@ export function eqIfPresent(column, value) {
 export function inValues(column, values) {
   return sql`${column} = any(${sql.param(values)})`;
 }
-
-/**
- * Like `inArray` with a subquery, except that PostgreSQL cannot turn it into a join: it runs
- * `subquery` first and looks up each result by `column`. Use it for the ids of one page.
- */
-export function inSubquery(column, subquery) {
-  return sql`${column} = any(array(${subquery}))`;
-}

@@ -1,5 +1,5 @@
+import { sql } from 'drizzle-orm';
 import { PAGE_SIZE } from '../../contract/limits.js';
-import { inSubquery } from './filters.js';
 
 /** The range includes one extra row, which tells whether more exist. */
 export function getPageRange(page) {
@@ -30,5 +30,7 @@ export async function fetchTablePage(db, query, { table, condition, order, page 
     .orderBy(...order)
     .limit(limit)
     .offset(offset);
-  return buildPage(await query.where(inSubquery(table.id, pageIds)).orderBy(...order), page);
+  // Unlike IN, an array keeps PostgreSQL from turning the subquery into a join.
+  const rows = await query.where(sql`${table.id} = any(array(${pageIds}))`).orderBy(...order);
+  return buildPage(rows, page);
 }

@@ -1,13 +1,15 @@
-// This is the most frequent request, and `sql` templates cost less CPU time than the query builder.
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+// This is the most frequent request. Drizzle spends CPU time on each column, operator and nested
+// fragment of a query, so this one is written as a few flat `sql` templates.
+import { sql } from 'drizzle-orm';
 import { resolveAffiliateScope } from '../../../contract/permissions.js';
-import { eqIfPresent, inSubquery } from '../../db/filters.js';
 import { buildPage, getPageRange } from '../../db/paging.js';
-import { members } from '../../db/schema/index.js';
 import { parseNameQuery } from './nameQuery.js';
 
 const SSN_LAST4_PATTERN = /^\d{4}$/;
-const SORT_KEYS = sql`last_name_key, first_name_key, id`;
+
+function joinConditions(conditions) {
+  return conditions.filter(Boolean).reduce((left, right) => sql`${left} and ${right}`);
+}
 
 /** A key has no LIKE wildcards. Text without a letter or digit matches no row. */
 function matchPrefix(keyColumn, text) {
@@ -16,11 +18,11 @@ function matchPrefix(keyColumn, text) {
 
 function buildNameConditions({ firstName, lastName }) {
   if (!lastName) {
-    return [matchPrefix(members.firstNameKey, firstName)];
+    return [matchPrefix(sql`first_name_key`, firstName)];
   }
-  const firstNameCondition = firstName ? matchPrefix(members.firstNameKey, firstName) : undefined;
-  return [members.lastNameKey, members.finalWordKey].map(keyColumn =>
-    and(matchPrefix(keyColumn, lastName), firstNameCondition),
+  const firstNameCondition = firstName && matchPrefix(sql`first_name_key`, firstName);
+  return [sql`last_name_key`, sql`final_word_key`].map(keyColumn =>
+    joinConditions([matchPrefix(keyColumn, lastName), firstNameCondition]),
   );
 }
 
@@ -28,18 +30,19 @@ function buildNameConditions({ firstName, lastName }) {
 function buildTextConditions(q) {
   return [
     ...parseNameQuery(q).flatMap(buildNameConditions),
-    matchPrefix(members.memberNumberKey, q),
-    ...(SSN_LAST4_PATTERN.test(q) ? [eq(members.ssnLast4, q)] : []),
+    matchPrefix(sql`member_number_key`, q),
+    ...(SSN_LAST4_PATTERN.test(q) ? [sql`ssn_last4 = ${q}`] : []),
   ];
 }
 
 export function buildFilterCondition(actor, { affiliateId, status, paidThrough, paidBefore }) {
-  return and(
-    eqIfPresent(members.affiliateId, resolveAffiliateScope(actor, affiliateId)),
-    eqIfPresent(members.status, status),
-    paidThrough && gte(members.paidThrough, paidThrough),
-    paidBefore && lt(members.paidThrough, paidBefore),
-  );
+  const scopeId = resolveAffiliateScope(actor, affiliateId);
+  return joinConditions([
+    scopeId ? sql`affiliate_id = ${scopeId}` : sql`true`,
+    status && sql`status = ${status}`,
+    paidThrough && sql`paid_through >= ${paidThrough}`,
+    paidBefore && sql`paid_through < ${paidBefore}`,
+  ]);
 }
 
 // Joined by OR, the conditions would make PostgreSQL scan the name index from A to reach
@@ -47,8 +50,9 @@ export function buildFilterCondition(actor, { affiliateId, status, paidThrough, 
 function selectMatchingSortKeys(filterCondition, q, rowCount) {
   const branches = buildTextConditions(q).map(
     textCondition => sql`(
-      select ${SORT_KEYS} from members where ${and(filterCondition, textCondition)}
-      order by ${SORT_KEYS} limit ${rowCount})`,
+      select last_name_key, first_name_key, id from members
+      where ${filterCondition} and ${textCondition}
+      order by last_name_key, first_name_key, id limit ${rowCount})`,
   );
   return sql.join(branches, sql` union `);
 }
@@ -57,14 +61,17 @@ function selectMatchingSortKeys(filterCondition, q, rowCount) {
 export async function searchMembers({ db, actor }, { q, page, ...filters }) {
   const { limit, offset } = getPageRange(page);
   const filterCondition = buildFilterCondition(actor, filters);
-  // A search without `q` always has a filter; see isMemberSearchComplete.
   const matches = q
     ? sql`(${selectMatchingSortKeys(filterCondition, q, offset + limit)}) as matches`
     : sql`members where ${filterCondition}`;
-  const pageIds = sql`select id from ${matches} order by ${SORT_KEYS} limit ${limit} offset ${offset}`;
+  // Indexes yield the page's ids, so only the page's own rows are read from the table.
   const { rows } = await db.execute(sql`
     select id, member_number as "memberNumber", first_name as "firstName", last_name as "lastName",
       status, paid_through as "paidThrough", affiliate_id as "affiliateId"
-    from members where ${inSubquery(members.id, pageIds)} order by ${SORT_KEYS}`);
+    from members
+    where id = any(array(
+      select id from ${matches}
+      order by last_name_key, first_name_key, id limit ${limit} offset ${offset}))
+    order by last_name_key, first_name_key, id`);
   return buildPage(rows, page);
 }
