@@ -41,7 +41,7 @@ function createSubmissionColumns() {
   };
 }
 
-/** Each filter of the list has an index that ends in `listOrderColumns`, so no page is sorted. */
+/** Each list filter has an index that ends in `listOrderColumns`, which yields ids in page order. */
 function createSubmissionConstraints(tableName, table, listOrderColumns) {
   return [
     index(`${tableName}_affiliate_index`).on(table.affiliateId, ...listOrderColumns),
